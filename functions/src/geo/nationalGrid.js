@@ -1,0 +1,13 @@
+import proj4 from 'proj4';
+
+// EPSG:27700, with the seven-parameter shift from OSGB36 to WGS84, good to about 2 m.
+const fromGrid = proj4(
+  '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy ' +
+    '+towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489 +units=m',
+  'WGS84',
+);
+
+export function gridToLatLon(easting, northing) {
+  const [lon, lat] = fromGrid.forward([easting, northing]);
+  return { lat, lon };
+}
