@@ -1,0 +1,119 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  Marker,
+  TransformRequestManager,
+} from '@maplibre/maplibre-react-native';
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
+import { Platform, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+
+// MapLibre's own Animated.Marker renders through React on every frame; Reanimated does not.
+const AnimatedMarker = Animated.createAnimatedComponent(Marker);
+
+// Android also reports the app's own camera animations as user interaction.
+const isGesture = ({ userInteraction, animated }) =>
+  userInteraction && !(Platform.OS === 'android' && animated);
+
+export function MapCanvas({
+  ref,
+  label,
+  mapStyle,
+  tileRequests,
+  firstView,
+  zoomRange,
+  interactive,
+  onReady,
+  onGesture,
+  onSettle,
+  children,
+}) {
+  const camera = useRef(null);
+  // Given an object, the map would serialise it again on every render.
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+
+  useImperativeHandle(ref, () => ({
+    show: ({ bounds, padding }, duration) =>
+      camera.current.fitBounds(bounds, {
+        padding,
+        duration,
+        easing: duration ? 'ease' : undefined,
+      }),
+  }));
+
+  useLayoutEffect(() => {
+    for (const [name, value] of Object.entries(tileRequests?.headers ?? {})) {
+      const match = `^${tileRequests.prefix.replaceAll('.', '\\.')}`;
+      TransformRequestManager.addHeader({ id: name, name, value, match });
+    }
+  }, [tileRequests]);
+
+  return (
+    <Map
+      testID="map"
+      accessibilityLabel={label}
+      mapStyle={styleJson}
+      // A surface view cannot be clipped to a card's corners, or slide with its screen.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      dragPan={interactive}
+      touchZoom={interactive}
+      doubleTapZoom={interactive}
+      doubleTapHoldZoom={interactive}
+      onDidFinishLoadingStyle={onReady}
+      onRegionWillChange={({ nativeEvent }) => isGesture(nativeEvent) && onGesture()}
+      onRegionDidChange={({ nativeEvent: { bounds, zoom } }) => onSettle({ bounds, zoom })}
+    >
+      <Camera ref={camera} testID="map-camera" initialViewState={firstView} {...zoomRange} />
+      {children}
+    </Map>
+  );
+}
+
+// `onPress` is given the features within a thumb's reach, and the point that was pressed.
+export function MapShapes({ id, data, layers, onPress }) {
+  return (
+    <GeoJSONSource
+      id={id}
+      testID={`map-${id}`}
+      data={data}
+      onPress={onPress && (({ nativeEvent }) => onPress(nativeEvent.features, nativeEvent.lngLat))}
+    >
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...layer} />
+      ))}
+    </GeoJSONSource>
+  );
+}
+
+function MarkerFace({ label, children }) {
+  return (
+    <View accessible role="img" aria-label={label} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
+export function MapMarker({ lngLat, anchor, ...face }) {
+  return (
+    <Marker lngLat={lngLat} anchor={anchor} style={{ zIndex: 1 }}>
+      <MarkerFace {...face} />
+    </Marker>
+  );
+}
+
+// `pose` is a shared value that holds the marker's `lngLat`.
+export function MovingMarker({ pose, ...face }) {
+  const animatedProps = useAnimatedProps(() => ({ lngLat: pose.get().lngLat }));
+  return (
+    <AnimatedMarker testID="moving-marker" animatedProps={animatedProps} style={{ zIndex: 2 }}>
+      <MarkerFace {...face} />
+    </AnimatedMarker>
+  );
+}

@@ -1,0 +1,78 @@
+import { colours } from '../../config/theme';
+
+// From the bottom up. Android restores sources in no fixed order after a change of style, so each
+// group of layers is tied to an invisible shelf in the style.
+const SHELVES = ['lines', 'ahead', 'pins', 'rider'];
+const shelfId = (name) => `${name}-shelf`;
+const onShelf = (name, layers) => layers.map((layer) => ({ ...layer, beforeId: shelfId(name) }));
+
+export function withShelves(style) {
+  const shelves = SHELVES.map((name) => ({
+    id: shelfId(name),
+    type: 'background',
+    layout: { visibility: 'none' },
+  }));
+  return { ...style, layers: [...style.layers, ...shelves] };
+}
+
+const ROUNDED = { 'line-cap': 'round', 'line-join': 'round' };
+const LINE_WIDTH = 5;
+const IS_DOTTED = ['==', ['get', 'kind'], 'dotted'];
+
+const line = (id, paint, filter) => ({
+  id,
+  type: 'line',
+  layout: ROUNDED,
+  paint,
+  ...(filter && { filter }),
+});
+const circle = (id, paint, filter) => ({ id, type: 'circle', paint, ...(filter && { filter }) });
+const ringed = (colour, width) => ({ 'circle-stroke-color': colour, 'circle-stroke-width': width });
+const LINE_PAINT = { 'line-color': ['get', 'colour'], 'line-width': LINE_WIDTH };
+
+export const LINE_LAYERS = onShelf('lines', [
+  line('line-casing', { 'line-color': ['get', 'casing'], 'line-width': LINE_WIDTH + 3 }, [
+    '!',
+    IS_DOTTED,
+  ]),
+  line('line', LINE_PAINT, ['!', IS_DOTTED]),
+  line('line-dots', { ...LINE_PAINT, 'line-dasharray': [0.01, 1.8] }, IS_DOTTED),
+]);
+
+export const aheadLayers = (id) => onShelf('ahead', [line(id, LINE_PAINT)]);
+
+// Pins shrink as the map zooms out, so that 200 of them stay apart.
+const pinSize = (share) => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  11,
+  ['*', ['get', 'farRadius'], share],
+  15,
+  ['*', ['get', 'radius'], share],
+];
+
+export const PIN_LAYERS = onShelf('pins', [
+  circle('pin', {
+    'circle-radius': pinSize(1),
+    'circle-color': ['get', 'fill'],
+    ...ringed(['get', 'ring'], pinSize(0.36)),
+  }),
+  circle('pin-centre', { 'circle-radius': pinSize(0.42), 'circle-color': ['get', 'centre'] }, [
+    'has',
+    'centre',
+  ]),
+]);
+
+export const RIDER_LAYERS = onShelf('rider', [
+  circle('rider-halo', {
+    'circle-radius': 20,
+    'circle-color': colours.action,
+    'circle-opacity': 0.16,
+  }),
+  circle('rider', {
+    'circle-radius': 7,
+    'circle-color': colours.action,
+    ...ringed(colours.surface, 3),
+  }),
+]);

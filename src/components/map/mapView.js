@@ -1,0 +1,30 @@
+import { boundsOf, centreOf, cornersAround } from './geometry';
+
+const GREAT_BRITAIN = [-7.6, 49.9, 1.8, 58.7];
+// However close together the places are, the streets round them stay in view.
+const CLOSEST_VIEW_METRES = 130;
+// Room for a marker, and its label, at the very edge of the places.
+const MARGIN = { top: 44, bottom: 40, side: 48 };
+const SMALLEST_WINDOW = 40;
+
+// `covered` is how much of the map's top and bottom other things hide, in points.
+export function viewOf(places, covered) {
+  const padding = {
+    top: Math.round(covered.top) + MARGIN.top,
+    bottom: Math.round(covered.bottom) + MARGIN.bottom,
+    left: MARGIN.side,
+    right: MARGIN.side,
+  };
+  if (places.length === 0) return { bounds: GREAT_BRITAIN, padding };
+  const closest = cornersAround(centreOf(boundsOf(places)), CLOSEST_VIEW_METRES);
+  return { bounds: boundsOf([...places, ...closest]), padding };
+}
+
+export function hasRoomFor({ padding }, height) {
+  return height - padding.top - padding.bottom >= SMALLEST_WINDOW;
+}
+
+export function uncoveredBounds([west, south, east, north], covered, height) {
+  const degreesAPoint = (north - south) / height;
+  return [west, south + covered.bottom * degreesAPoint, east, north - covered.top * degreesAPoint];
+}
