@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import { IconButton } from './IconButton';
+
+export function SettingsButton(props) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Settings}
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+      {...props}
+    />
+  );
+}

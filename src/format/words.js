@@ -1,0 +1,11 @@
+export function plural(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function dotted(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function sentence(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
