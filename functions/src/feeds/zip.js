@@ -1,27 +1,61 @@
-import { promisify } from 'node:util';
+import { pipeline, Transform } from 'node:stream';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
 import { FeedError } from './download.js';
 
-const listEntries = (archive) =>
-  new Promise((resolve, reject) => {
-    const entries = [];
-    archive.on('entry', (entry) => entries.push(entry));
-    archive.on('end', () => resolve(entries));
-    archive.on('error', reject);
+const MAX_FILES = 5000;
+const STORED = 0;
+// Sixteen times zlib's default, which makes a large file about twice as quick to read.
+const INFLATE_CHUNK_BYTES = 256 * 1024;
+
+/** Passes a file's bytes on, and fails unless they have the size and checksum that were promised. */
+function verified(entry) {
+  const damaged = () => new FeedError(`${entry.fileName} in the zip is damaged`);
+  let size = 0;
+  let checksum = 0;
+  return new Transform({
+    transform(chunk, _encoding, done) {
+      size += chunk.length;
+      checksum = crc32(chunk, checksum);
+      done(size > entry.uncompressedSize ? damaged() : null, chunk);
+    },
+    flush: (done) => done(checksum === entry.crc32 ? null : damaged()),
   });
+}
+
+async function openFile(archive, entry) {
+  if (!entry.canDecodeFileData()) {
+    throw new FeedError(`${entry.fileName} in the zip is encrypted or packed in an unknown way`);
+  }
+  const packed = await archive.openReadStreamPromise(entry, { decodeFileData: false });
+  const unpack =
+    entry.compressionMethod === STORED
+      ? []
+      : [createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES })];
+  // A failure reaches the reader as the last stream's error.
+  return pipeline(packed, ...unpack, verified(entry), () => {});
+}
+
+async function listFiles(archive) {
+  const files = [];
+  for await (const entry of archive.eachEntry()) {
+    const open = () => openFile(archive, entry);
+    files.push({ name: entry.fileName, size: entry.uncompressedSize, open });
+  }
+  return files;
+}
+
+function refuseArchive(error) {
+  throw new FeedError(`Not a whole zip archive: ${error.message}`);
+}
 
 /** Calls `read` with the files of a zip (a path or a Buffer), each `{ name, size, open() }`. */
 export async function withZip(source, { maxBytes }, read) {
-  const open = promisify(typeof source === 'string' ? yauzl.open : yauzl.fromBuffer);
-  const archive = await open(source, { autoClose: false }).catch((error) => {
-    throw new FeedError(`Not a whole zip archive: ${error.message}`);
-  });
+  const open = typeof source === 'string' ? yauzl.openPromise : yauzl.fromBufferPromise;
+  const archive = await open(source, { autoClose: false }).catch(refuseArchive);
   try {
-    const files = (await listEntries(archive)).map((entry) => ({
-      name: entry.fileName,
-      size: entry.uncompressedSize,
-      open: () => promisify(archive.openReadStream).call(archive, entry),
-    }));
+    if (archive.entryCount > MAX_FILES) throw new FeedError(`The zip has over ${MAX_FILES} files`);
+    const files = await listFiles(archive).catch(refuseArchive);
     const bytes = files.reduce((sum, file) => sum + file.size, 0);
     if (bytes > maxBytes) throw new FeedError(`The zip unpacks to over ${maxBytes} bytes`);
     return await read(files);

@@ -1,0 +1,3 @@
+export const PICKS_UP = 1;
+export const SETS_DOWN = 2;
+export const TIMING_POINT = 4;

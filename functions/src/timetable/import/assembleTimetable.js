@@ -1,0 +1,53 @@
+import { PICKS_UP } from '../callFlags.js';
+import { createCalendars } from '../daySets.js';
+import { assembleRoutes } from './assembleRoutes.js';
+import { draftPatterns } from './draftPatterns.js';
+import { mergeJourneys } from './mergeJourneys.js';
+import { createStopMerger } from './mergeStops.js';
+import { pairOppositeStops } from './oppositeStops.js';
+
+function noteService(routes) {
+  for (const { route, patterns } of routes) {
+    for (const { stops, flags, weeklyRuns } of patterns) {
+      stops.forEach((stop, seq) => {
+        stop.routes ??= [route];
+        if (stop.routes.at(-1) !== route) stop.routes.push(route);
+        if (flags[seq] & PICKS_UP) stop.weeklyCalls += weeklyRuns;
+      });
+    }
+  }
+}
+
+/** A stop takes the mode of what calls there, but a station stays one while buses replace trains. */
+function modeOf({ mode, routes, registered }) {
+  const isStation = mode !== 'bus' && (registered || routes?.some((route) => route.replacement));
+  return !routes || isStation || routes.some((route) => route.mode === mode)
+    ? mode
+    : routes[0].mode;
+}
+
+/** Joins the sources' editions into the `stops`, `aliases`, `routes` and `patterns` to be packed. */
+export function assembleTimetable(sources, { firstDay, today, earlierRoutes }) {
+  const editionsOf = (name) => sources[name]?.editions ?? [];
+  const latestStops = (name) => editionsOf(name).at(-1)?.content.stops ?? [];
+
+  const merger = createStopMerger();
+  merger.addRailFeed(latestStops('railTimetable'));
+  merger.addRegister(latestStops('stops'));
+  merger.addBusFeed(latestStops('busTimetable'));
+
+  const calendarFor = createCalendars({ firstDay, today });
+  const context = { firstDay, today, merger, calendarFor };
+  const drafts = [
+    ...draftPatterns(editionsOf('busTimetable'), 'bus', context),
+    ...draftPatterns(editionsOf('railTimetable'), 'rail', context),
+  ];
+  const routes = assembleRoutes(mergeJourneys(drafts, calendarFor), earlierRoutes);
+  const patterns = routes.flatMap((route) => route.patterns);
+
+  noteService(routes);
+  const { stops, aliases } = merger.listed();
+  for (const stop of stops) stop.mode = modeOf(stop);
+  pairOppositeStops(stops, patterns);
+  return { stops, aliases, routes, patterns };
+}

@@ -1,0 +1,18 @@
+import { serviceDayStart } from '../time/london.js';
+import { dayStamp } from './ids.js';
+
+/** Remembers each service day's `start`, its `stamp` in trip ids and its `index` in calendars. */
+export function createServiceDays(firstDay) {
+  const known = new Map();
+  return {
+    firstDay,
+    of(day) {
+      let facts = known.get(day);
+      if (!facts) {
+        facts = { day, index: day - firstDay, start: serviceDayStart(day), stamp: dayStamp(day) };
+        known.set(day, facts);
+      }
+      return facts;
+    },
+  };
+}
