@@ -1,0 +1,100 @@
+import { ascending, group, min } from 'd3-array';
+import { toIso } from '../time/london.js';
+import { uniqueBy } from './mergeRepeats.js';
+import { endOf, isListed, periodAt } from './periods.js';
+import { rankOf } from './severity.js';
+
+const MAX_LISTED = 50;
+const MAX_PERIODS = 60;
+
+const byName = new Intl.Collator('en-GB', { numeric: true }).compare;
+const isoPeriod = ({ from, to }) => ({ from: toIso(from), to: to && toIso(to) });
+
+function describe(alert, period) {
+  const { reaches } = alert;
+  const periods = alert.periods
+    .filter((other) => endOf(other) > period.from)
+    .slice(0, MAX_PERIODS)
+    .map(isoPeriod);
+  const lines = uniqueBy(
+    reaches.flatMap((reach) => reach.lines ?? []),
+    ({ name }) => name,
+  );
+  return {
+    id: alert.ids[0],
+    severity: alert.severity,
+    title: alert.title,
+    description: alert.description,
+    advice: alert.advice,
+    links: alert.links,
+    routeIds: [...new Set(reaches.flatMap((reach) => reach.services?.routeIds ?? []))].slice(
+      0,
+      MAX_LISTED,
+    ),
+    stopIds: alert
+      .drawnStops()
+      .slice(0, MAX_LISTED)
+      .map(({ id }) => id),
+    lines: lines.sort((a, b) => byName(a.name, b.name)),
+    activeFrom: periods[0].from,
+    activeTo: periods[0].to,
+    periods,
+    source: alert.source,
+    updatedAt: toIso(alert.updatedAt),
+    stopClosed: reaches.some((reach) => reach.closed) || undefined,
+  };
+}
+
+const described = new WeakMap();
+
+/** The ServiceAlert of an alert that is not over. It is shared: copy it before adding to it. */
+export function alertAnswer(alert, now) {
+  const period = periodAt(alert, now);
+  if (described.get(alert)?.period !== period) {
+    described.set(alert, { period, answer: describe(alert, period) });
+  }
+  return described.get(alert).answer;
+}
+
+/** Of two equally bad alerts, the one about this very place comes before one along its lines. */
+const directnessOf = ({ reach }) => (reach.mayNotStop ? 0 : reach.focal ? 1 : 2);
+
+function standingOf([alert, hits], now) {
+  const { from } = periodAt(alert, now);
+  const directness = min(hits, directnessOf);
+  const closest = hits.filter((hit) => directnessOf(hit) === directness);
+  return [
+    Number(from > now),
+    -rankOf(alert.severity),
+    Math.max(from, now),
+    directness,
+    min(closest, (hit) => hit.distance) ?? 0,
+    -from,
+    alert.ids[0],
+  ];
+}
+
+const byStanding = (a, b) =>
+  a.reduce((order, value, index) => order || ascending(value, b[index]), 0);
+
+function answerFor([alert, hits], now) {
+  const answer = alertAnswer(alert, now);
+  const asked = hits.flatMap((hit) => hit.stopId ?? []);
+  if (asked.length === 0) return answer;
+  return {
+    ...answer,
+    stopIds: [...new Set([...asked, ...answer.stopIds])],
+    // At a stop, it speaks of that stop: the closed one may be miles along the line.
+    stopClosed: hits.some(({ reach }) => reach.closed) || undefined,
+  };
+}
+
+/** The ServiceAlerts among some hits: in force first, then worst, soonest and nearest. */
+export function listAlerts(hits, now) {
+  const listed = hits.filter(({ alert }) => isListed(alert, now));
+  return [...group(listed, ({ alert }) => alert.ids[0]).values()]
+    .map((same) => [same[0].alert, same])
+    .map((entry) => ({ entry, standing: standingOf(entry, now) }))
+    .sort((a, b) => byStanding(a.standing, b.standing))
+    .map(({ entry }) => answerFor(entry, now));
+}

@@ -1,0 +1,68 @@
+// A notice is an alert as one feed wrote it, before it is placed on the timetable.
+import { FeedError } from '../feeds/download.js';
+import { parseInstant } from '../time/london.js';
+import { tidyPeriods } from './periods.js';
+import { digestOf, firstSentence, oneLine, shorten } from './wording.js';
+
+const MAX_TITLE_LENGTH = 240;
+const MAX_TEXT_LENGTH = 10_000;
+const MAX_LINKS = 6;
+const NAMED_SKIPS = 5;
+
+export const idOf = (notice) => digestOf(notice.key);
+
+/** From a feed's own text. A period with a time that is not ISO 8601 is later dropped. */
+export const readPeriod = (from, to) => ({
+  from: parseInstant(from ?? ''),
+  to: to ? parseInstant(to) : undefined,
+});
+
+/** Checks and bounds what a parser read. Throws, naming the cause, if it could not be shown. */
+export function makeNotice({ title, description = '', advice, links = [], periods, ...rest }) {
+  const headline = oneLine(title ?? '') || firstSentence(description);
+  if (!headline) throw new Error('it has no title or description');
+  const validPeriods = tidyPeriods(periods);
+  if (validPeriods.length === 0) throw new Error('it has no valid period');
+  return {
+    ...rest,
+    title: shorten(headline, MAX_TITLE_LENGTH),
+    description: shorten(description || headline, MAX_TEXT_LENGTH),
+    advice: advice ? shorten(advice, MAX_TEXT_LENGTH) : undefined,
+    links: links
+      .filter(({ url }, index) => links.findIndex((link) => link.url === url) === index)
+      .slice(0, MAX_LINKS),
+    periods: validPeriods,
+  };
+}
+
+/** Gathers a file's notices, so that one bad entry costs only itself. */
+export function createNoticeList() {
+  const notices = [];
+  const skipped = [];
+  let entries = 0;
+  return {
+    /** `read` gives a notice, a list of them, or nothing for an entry that is no alert. */
+    add(key, read) {
+      entries++;
+      try {
+        notices.push(...[read() ?? []].flat());
+      } catch (error) {
+        skipped.push({ key: key ?? `entry ${entries}`, cause: error.message });
+      }
+    },
+
+    /** A file with nothing but bad entries is refused, as it would read as an all-clear. */
+    finish() {
+      if (entries > 0 && skipped.length === entries) {
+        throw new FeedError(`No entry could be read: ${describeSkips(skipped)}`);
+      }
+      return { notices, skipped };
+    },
+  };
+}
+
+export const describeSkips = (skipped) =>
+  skipped
+    .slice(0, NAMED_SKIPS)
+    .map(({ key, cause }) => `${shorten(key, 80)} (${cause})`)
+    .join('; ');
