@@ -34,13 +34,6 @@ function parseLines(text, delimiter) {
 
 const isBlank = (fields) => fields.every((field) => field.trim() === '');
 
-/** Streams a CSV file, calling `onRow` with each row's fields, the header's included. */
-export async function eachCsvRow(stream, onRow) {
-  for await (const text of wholeLines(stream, 'The file')) {
-    for (const row of parseLines(text, ',')) if (row && !isBlank(row)) onRow(row);
-  }
-}
-
 function readHeader(text, { name, required, optional = [] }) {
   const [line] = text.match(/^.*\w.*$/m) ?? [];
   if (!line) return null;

@@ -103,6 +103,7 @@ export function openTimetable(store, { version, importedAt, counts, sources, fir
 
     allStops: async () =>
       listStops(...(await Promise.all([read('catalogue'), read('stopDetails')]))),
+    stations: once(() => read('stations')),
     catalogue: once(async () => openCatalogue(await read('catalogue'))),
 
     network: once(async () => {

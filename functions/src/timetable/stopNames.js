@@ -5,11 +5,12 @@ const COMPASS = {
 };
 // prettier-ignore
 const ABBREVIATIONS = new Map([
-  ['opp', 'opposite'], ['adj', 'adjacent'], ['o/s', 'outside'], ['os', 'outside'], ['nr', 'near'],
-  ['cnr', 'corner'], ['jcn', 'junction'], ['jct', 'junction'], ['junct', 'junction'],
+  ['opp', 'opposite'], ['adj', 'adjacent'], ['o/s', 'outside'], ['o\\s', 'outside'], ['os', 'outside'],
+  ['nr', 'near'], ['cnr', 'corner'], ['jcn', 'junction'], ['jct', 'junction'],
+  ['junct', 'junction'], ['h&r', 'hail and ride'],
 ]);
 
-const HEADING = /^(?:-+> ?([nsew]{1,2})|([nsew]{1,2})[ -]?bound)$/;
+const HEADING = /^(?:(?:stop )?-*> ?([nsew]{1,2})\d?|([nsew]{1,2})[ -]*(?:bound|bnd))$/;
 const LABELLED = /^(stop|stand|bay|stance|platform|gate|berth) ?-? ?\b([a-z]{0,2}\d{0,3}[a-z]?)$/;
 const BARE_LABEL = /^(?:[a-z]|[a-z]{1,2}\d{1,2}|\d{1,2}[a-z]?)$/;
 const SHORT_WORDS = /^(?:at|by|in|on|nr|os)$/;
@@ -63,7 +64,7 @@ export function splitIndicator(text) {
 const SYSTEM_ASIDE =
   / ?\((?:[^()]*(?:Metro|Tramway|Trams|Supertram)[^()]*|Rail Station(?: Only)?|DLR)\)$/i;
 const STATION_WORDS =
-  / (?:(?:Rail|Railway|Underground|DLR|Metro|Metrolink|(?:SPT )?Subway|Tram) (?:Station|Stn|Stop)|Platform \w+)$/i;
+  / (?:(?:Rail|Railway|Underground|DLR|Metro|Metrolink|(?:SPT )?Subway|Tram) (?:Station|Stn|Stop)|Platform \w+)$|-Underground$/i;
 
 /** A station as riders say it: "Bank" for "Bank DLR Station". */
 export const stationName = (text) =>

@@ -7,8 +7,8 @@ import { flagsOf, headsignOf, readStopTimes } from './stopTimes.js';
 import { departuresIn, MAX_TRIPS, readFrequencies, readTrips } from './trips.js';
 
 const MAX_CALLS = 1000;
-// A train's trip id starts with its UID, by which Darwin knows it.
-const RAIL_UID = /^[A-Z\d]{6}(?=_|$)/;
+// A train's trip id is its UID, by which Darwin knows it, and then its first and last dates.
+const RAIL_UID = /^[A-Z\d]{6}(?:_[A-Z\d]{6})*(?=_|$)/;
 
 function createPatterns(labels) {
   const sequences = createSequencePool();

@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import { hashToNumber } from '../ids.js';
-import { packCatalogue, packStopDetails } from '../packs/catalogue.js';
+import { packCatalogue, packStations, packStopDetails } from '../packs/catalogue.js';
 import { packDirectories } from '../packs/directory.js';
 import { packFeedTrips } from '../packs/feedTrips.js';
 import { packNetwork } from '../packs/network.js';
@@ -43,6 +43,7 @@ export async function writeVersion(store, version, timetable) {
     ['shapes', () => packShapes(patterns)],
     ['feedTrips', () => packFeedTrips(patterns)],
     ['catalogue', () => packCatalogue(timetable)],
+    ['stations', () => packStations(timetable)],
     ['stopDetails', () => packStopDetails(timetable)],
     ...directories.map((directory, index) => [`directory${index}`, () => directory]),
     ...cells.map((cell, index) => [`cell${index}`, () => packCell(cell)]),

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { createIndex, fromColumns, toColumns } from './columns.js';
 import { createStopIndex } from './stopIndex.js';
 
@@ -41,6 +42,21 @@ export function openCatalogue({ stops, aliases, routes, railSequences }) {
     routes: routes.map(withStopIds),
     railSequences: railSequences.map(withStopIds),
   };
+}
+
+/** Rail and London feeds name stations all over the country, too many to look up one by one. */
+export function packStations({ stops, aliases }) {
+  const isStationId = (id) => /^9[14]0G/.test(id);
+  const others = group(
+    aliases.filter(([id]) => isStationId(id)),
+    ([, stop]) => stop.id,
+  );
+  return stops
+    .filter((stop) => isStationId(stop.id))
+    .map(({ id, code, name, lat, lon }) => {
+      const otherIds = others.get(id)?.map(([otherId]) => otherId) ?? [];
+      return { id, code, name, lat, lon, otherIds };
+    });
 }
 
 /** What only the search index needs of the catalogue's stops. */
