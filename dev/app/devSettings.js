@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { createDeviceStore } from '../../src/services/deviceStore';
+
+export const PURCHASE_OUTCOMES = ['confirmed', 'pending', 'cancelled', 'failed'];
+
+/** What a phone's system and its app store would remember. */
+export const useDevSettings = createDeviceStore('dev', {
+  usesDeviceLocation: z.boolean().catch(false),
+  locationPermission: z.enum(['undetermined', 'granted', 'denied']).catch('undetermined'),
+  refusesNotifications: z.boolean().catch(false),
+  purchaseOutcome: z.enum(PURCHASE_OUTCOMES).catch('confirmed'),
+  ownsProduct: z.boolean().catch(false),
+  adsFail: z.boolean().catch(false),
+});
