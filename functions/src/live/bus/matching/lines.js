@@ -1,0 +1,33 @@
+import { areaOf } from '../published/feedState.js';
+
+// London's buses all report under TfL's code, whichever company runs them.
+const LONDON = { operator: 'TFLO', area: '490' };
+
+export const tidyLine = (line) => line.replaceAll('_', ' ').trim().toUpperCase();
+
+export const isRunBy = (route, operator) =>
+  operator === route.operatorCode || operator === LONDON.operator;
+
+/** Gives the patterns of the line that a report or a cancellation names. */
+export function createLineIndex({ routes, patterns, calls, stops }) {
+  const byName = new Map();
+  const byFeedId = new Map();
+  const add = (index, key, pattern) => index.get(key)?.push(pattern) ?? index.set(key, [pattern]);
+
+  for (let pattern = 0; pattern < patterns.count; pattern++) {
+    const route = routes[patterns.route[pattern]];
+    if (route.source !== 'bus') continue;
+    const line = tidyLine(route.shortName);
+    add(byName, `${route.operatorCode} ${line}`, pattern);
+    for (const feedId of route.feedIds ?? []) add(byFeedId, feedId, pattern);
+
+    const ends = [patterns.firstCall[pattern], patterns.firstCall[pattern + 1] - 1];
+    const inLondon = ends.some((call) => areaOf(stops.id[calls.stop[call]]) === LONDON.area);
+    if (inLondon && route.operatorCode !== LONDON.operator) {
+      add(byName, `${LONDON.operator} ${line}`, pattern);
+    }
+  }
+
+  return ({ operator, line, feedRouteId }) =>
+    (line ? byName.get(`${operator} ${tidyLine(line)}`) : byFeedId.get(feedRouteId)) ?? [];
+}

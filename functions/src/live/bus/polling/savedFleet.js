@@ -1,0 +1,53 @@
+// The journeys being followed, as a new instance or a new timetable needs them: by id, not index.
+import { decodePack, encodePack, readParts, writeParts } from '../../../store/packs.js';
+import { isListed } from '../matching/runs.js';
+import { newJourney } from '../tracking/journeys.js';
+
+const FORMAT = 1;
+const HEAD_PATH = 'busState/head';
+// Saves alternate between two places, so one that is cut off spoils nothing.
+const slotPath = (revision) => `busState/journeys-${revision % 2}`;
+
+const lengthOf = (run) => run.path.stopAlong.at(-1);
+
+export const detachJourneys = (journeys) =>
+  [...journeys.values()]
+    .filter(({ run }) => isListed(run))
+    .map(({ id, run, tracks, forecast, cancellation, passedBefore }) => ({
+      id,
+      length: lengthOf(run),
+      known: { tracks, forecast, cancellation, passedBefore },
+    }));
+
+/** When a new timetable redraws the line, a bus stays between the same two stops. */
+function rescale(track, { leaveAlong }, scale) {
+  if (scale === 1 || !track.along) return;
+  const passed = track.leftAt.length;
+  const latest = (leaveAlong[passed] ?? Infinity) - 1;
+  track.along = Math.max(leaveAlong[passed - 1] ?? 0, Math.min(latest, track.along * scale));
+  track.firstAlong *= scale;
+}
+
+export function attachJourneys(detached, schedule) {
+  const journeys = new Map();
+  for (const { id, length, known } of detached) {
+    const match = schedule.byTripId(id);
+    if (!match) continue;
+    const run = schedule.runOf(match);
+    for (const track of known.tracks) rescale(track, run.path, lengthOf(run) / length);
+    journeys.set(id, Object.assign(newJourney(id, run), known));
+  }
+  return journeys;
+}
+
+export const readHead = async (store) => (await store.get(HEAD_PATH)) ?? { revision: 0 };
+
+export async function loadJourneys(store, { format, revision, parts }) {
+  return format === FORMAT ? decodePack(await readParts(store, slotPath(revision), parts)) : [];
+}
+
+export async function saveJourneys(store, journeys, revision) {
+  const bytes = encodePack(detachJourneys(journeys), { level: 1 });
+  const parts = await writeParts(store, slotPath(revision), bytes);
+  await store.set(HEAD_PATH, { format: FORMAT, revision, parts });
+}

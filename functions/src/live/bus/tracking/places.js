@@ -1,0 +1,58 @@
+import { rulerAt } from '../../../geo/distance.js';
+
+const CORRIDOR_METRES = 120;
+// A long straight piece stands for a road whose bends we do not know, so its corridor is wider.
+const CORRIDOR_PER_METRE = 0.28;
+
+/** The last index whose value is at most `value`, or else the first index. */
+export function indexAtOrBefore(sorted, value, first = 0, last = sorted.length - 1) {
+  let low = first;
+  let high = last;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (sorted[middle] <= value) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/**
+ * Each place where the path passes close to a report: one on a plain road, several where the route
+ * doubles back. `along` and `offset` are metres; `agreement` runs from 1, when the bus heads the
+ * way of the route, to -1, and is 0 when its heading is unknown.
+ */
+export function placesNear(path, { lat, lon, heading }, from = 0, to = Infinity) {
+  const { lats, lons, pointAlong } = path;
+  const ruler = rulerAt(lat);
+  const metresEast = ruler.distance([0, 0], [1, 0]);
+  const metresNorth = ruler.distance([0, 0], [0, 1]);
+  const lastPiece = lats.length - 2;
+  const places = [];
+
+  const firstPiece = Math.max(0, indexAtOrBefore(pointAlong, from) - 1);
+  let beyondPrevious = firstPiece === 0;
+  for (let piece = firstPiece; piece <= lastPiece && pointAlong[piece] <= to; piece++) {
+    const east = (lon - lons[piece]) * metresEast;
+    const north = (lat - lats[piece]) * metresNorth;
+    const runEast = (lons[piece + 1] - lons[piece]) * metresEast;
+    const runNorth = (lats[piece + 1] - lats[piece]) * metresNorth;
+    const squared = runEast * runEast + runNorth * runNorth;
+    if (squared === 0 && piece < lastPiece) continue;
+
+    const reach = squared && (east * runEast + north * runNorth) / squared;
+    const isNearest = reach <= 0 ? beyondPrevious : reach < 1 || piece === lastPiece;
+    beyondPrevious = reach >= 1;
+    if (!isNearest) continue;
+
+    const share = Math.min(1, Math.max(0, reach));
+    const length = pointAlong[piece + 1] - pointAlong[piece];
+    const offset = Math.hypot(east - share * runEast, north - share * runNorth);
+    const corridor = CORRIDOR_METRES + CORRIDOR_PER_METRE * length;
+    const along = pointAlong[piece] + share * length;
+    if (offset > corridor || along < from || along > to) continue;
+
+    const turn = (heading * Math.PI) / 180 - Math.atan2(runEast, runNorth);
+    places.push({ along, offset, corridor, agreement: Math.cos(turn) || 0 });
+  }
+  return places;
+}

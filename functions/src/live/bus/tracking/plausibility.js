@@ -1,0 +1,67 @@
+// How believable a place on the route is. Costs only rank the readings of one report: lower wins.
+import { indexAtOrBefore } from './places.js';
+
+// Buses and coaches are governed to 100 km/h.
+const TOP_SPEED = 28;
+const TOWN_SPEED = 15;
+export const NOISE_METRES = 40;
+
+export const LATEST_SECONDS = 2 * 3600;
+const EARLIEST_SECONDS = 20 * 60;
+
+/** When the timetable has the run at this distance along its path. */
+export function scheduledAt({ path: { stopAlong }, originTime, arrivals, departures }, along) {
+  const call = Math.min(indexAtOrBefore(stopAlong, along), stopAlong.length - 2);
+  const length = stopAlong[call + 1] - stopAlong[call];
+  const share = length > 0 ? Math.min(1, Math.max(0, (along - stopAlong[call]) / length)) : 0;
+  return originTime + departures[call] + share * (arrivals[call + 1] - departures[call]);
+}
+
+export const reachIn = (seconds) => TOP_SPEED * seconds + NOISE_METRES;
+
+export const headsBackwards = (place) => place.agreement < -0.5;
+
+/** Past town speed, only a move that the timetable makes credible counts, as on a motorway. */
+export function canMove(run, from, to, seconds) {
+  if (to - from <= TOWN_SPEED * seconds + NOISE_METRES) return true;
+  const gained = scheduledAt(run, to) - scheduledAt(run, from);
+  return to - from <= reachIn(seconds) && gained <= 3 * seconds + 240;
+}
+
+/**
+ * Drivers set the next journey while they finish the last, so a bus that would have had to leave
+ * 3 minutes early and then run at twice the timetable's speed has not started yet.
+ */
+export function canBeAt(run, place, at) {
+  const scheduled = scheduledAt(run, place.along);
+  const earliest = Math.min(EARLIEST_SECONDS, 180 + (scheduled - run.originTime) / 2);
+  return at >= scheduled - earliest && at <= scheduled + LATEST_SECONDS;
+}
+
+export const fitCost = (place) =>
+  (4 * place.offset) / place.corridor + 2 * Math.max(0, -place.agreement);
+
+/** Buses run late far more often than early. */
+export function timingCost(run, place, at) {
+  const delay = at - scheduledAt(run, place.along);
+  return delay > 0 ? delay / 600 : -delay / 200;
+}
+
+/** In doubt the bus has gone less far, since a stop wrongly marked as passed loses its row. */
+export function moveCost(run, from, to, seconds) {
+  const gained = Math.max(0, scheduledAt(run, to) - scheduledAt(run, from));
+  const backwards = Math.max(0, from - to - NOISE_METRES) / NOISE_METRES;
+  const tooFast = Math.max(0, gained - seconds) / (30 + seconds / 2);
+  const tooSlow = Math.max(0, seconds - gained - 120) / 240;
+  return backwards + tooFast + tooSlow + gained / 1000;
+}
+
+export function cheapest(options, costOf) {
+  let best;
+  let lowest = Infinity;
+  for (const option of options) {
+    const cost = options.length > 1 ? costOf(option) : 0;
+    if (cost < lowest) [best, lowest] = [option, cost];
+  }
+  return best;
+}
