@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { MODES } from '../../format/modes';
+import { toMs } from '../../format/time';
+import { createDeviceStore, listOf } from '../../services/deviceStore';
+import { useFavourites } from './favouritesStore';
+
+export const CARD_DEPARTURES = 3;
+
+const mode = z.enum(Object.keys(MODES));
+
+const savedBoard = z.looseObject({
+  stop: z.looseObject({ id: z.string(), name: z.string(), mode }),
+  departures: listOf(z.looseObject({ tripId: z.string(), keepUntil: z.string(), mode })),
+  updatedAt: z.number(),
+});
+
+// The last board of each favourite, whether its card or its own screen loaded it: at most 50 of 20 rows.
+export const useLastBoards = createDeviceStore('lastBoards', {
+  boards: listOf(savedBoard),
+  goneStopIds: listOf(z.string()),
+});
+
+const boardOf = ({ boards }, stopId) => boards.find((board) => board.stop.id === stopId);
+
+// An answer from the memory cache may be older than the one already saved.
+function store(arrivals, now) {
+  const saved = useLastBoards.getState();
+  const boards = useFavourites.getState().favourites.flatMap(({ stopId }) => {
+    const held = boardOf(saved, stopId);
+    const arrival = boardOf({ boards: arrivals }, stopId);
+    const isHeldNewer = held?.updatedAt > arrival?.updatedAt && held.updatedAt <= now;
+    return (isHeldNewer ? held : (arrival ?? held)) ?? [];
+  });
+  useLastBoards.setState({ boards });
+}
+
+// Alerts' texts are long and soon out of date, so a saved board has only its rows' marks.
+export function keepBoard({ alerts, alertFeed, ...board }, now) {
+  store([board], now);
+}
+
+function asTimetabled({ expectedTime, liveUntil, stopsAway, note, ...departure }) {
+  return { ...departure, isRealtime: false };
+}
+
+// A card brings three rows. Later ones from a fuller board still serve as a timetable when offline.
+function withLaterRows(card, held) {
+  const last = card.departures[CARD_DEPARTURES - 1];
+  const later = (held?.departures ?? []).filter(
+    ({ tripId, scheduledTime }) =>
+      toMs(scheduledTime) > toMs(last?.expectedTime ?? last?.scheduledTime) &&
+      !card.departures.some((row) => [row.tripId, row.timetabledTripId].includes(tripId)),
+  );
+  const { lines, callingPoints, opposite } = held ?? {};
+  return {
+    lines,
+    callingPoints,
+    opposite,
+    ...card,
+    departures: [...card.departures, ...later.map(asTimetabled)],
+  };
+}
+
+export function keepCards({ boards, missing, updatedAt }, now) {
+  const saved = useLastBoards.getState();
+  store(
+    boards.map((card) => withLaterRows({ ...card, updatedAt }, boardOf(saved, card.stop.id))),
+    now,
+  );
+  if (String(missing) !== String(saved.goneStopIds))
+    useLastBoards.setState({ goneStopIds: missing });
+}
+
+export function useLastBoard(stopId) {
+  return useLastBoards((saved) => boardOf(saved, stopId));
+}
