@@ -1,0 +1,22 @@
+import { Screen } from '../components';
+import { AlertList } from '../features/alerts/AlertList';
+import { byTiming } from '../features/alerts/alertOrder';
+import { useStopAlerts } from '../features/alerts/useAlerts';
+import { MINUTE_MS } from '../format/time';
+import { useNow } from '../hooks/useNow';
+
+const TITLES = { inForce: 'Now', upcoming: 'Coming up' };
+
+export function StopAlertsScreen({ route: { params } }) {
+  const query = useStopAlerts(params.stopId);
+  const now = useNow(MINUTE_MS);
+  return (
+    <Screen title="Alerts at this stop">
+      <AlertList
+        sections={byTiming(query.data?.alerts ?? [], now, TITLES)}
+        queries={[query]}
+        now={now}
+      />
+    </Screen>
+  );
+}
