@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../../config/theme';
 import { toLngLat, toPlace } from './geometry';
 import { MapCanvas, MapMarker, MapShapes } from './MapCanvas';
@@ -12,6 +12,7 @@ import { uncoveredBounds, viewOf } from './mapView';
 import { MovingVehicle } from './MovingVehicle';
 import { useBaseMap } from './useBaseMap';
 import { useMapCamera } from './useMapCamera';
+import { useMeasuredHeight } from './useMeasuredHeight';
 
 const NONE = [];
 const ZOOM_RANGE = { minZoom: 2, maxZoom: 18 };
@@ -28,11 +29,12 @@ function PinLabel({ pin }) {
 }
 
 // The one map of the app.
-//   pins      [{ id, lat, lon, mode?, colour?, selected?, small?, passed?, alertSeverity?, label? }]
+//   pins      [{ id, lat, lon, mode?, colour?, selected?, small?, large?, passed?, alertSeverity?, label? }]
 //   lines     [{ polyline, colour?, kind?: 'solid' | 'faded' | 'dotted' }]
 //   vehicle   the props of MovingVehicle
 //   fit       places to keep in view: every pin and line by default; null leaves the camera free
 //   padding   { top, bottom }: how many points of the map other things cover
+//   onViewChange  is given the bounds left uncovered, and must keep its identity between renders
 //   sheetTop  a sheet's `animatedPosition`, for `control` and the base map's credit to ride on
 export function TransitMap({
   label = 'Map',
@@ -51,7 +53,7 @@ export function TransitMap({
   style,
 }) {
   const baseMap = useBaseMap();
-  const [height, setHeight] = useState(useWindowDimensions().height);
+  const { height, onLayout } = useMeasuredHeight();
   const [viewport, setViewport] = useState();
 
   const lineData = useMemo(() => lineFeatures(lines), [lines]);
@@ -72,10 +74,9 @@ export function TransitMap({
   const [firstView] = useState(view);
   const { canvas, onReady } = useMapCamera(fit === null ? null : view, height);
 
-  function onSettle(settled) {
-    setViewport(settled);
-    onViewChange?.(uncoveredBounds(settled.bounds, { top, bottom }, height));
-  }
+  useEffect(() => {
+    if (viewport) onViewChange?.(uncoveredBounds(viewport.bounds, { top, bottom }, height));
+  }, [onViewChange, viewport, top, bottom, height]);
 
   return (
     <View
@@ -85,8 +86,7 @@ export function TransitMap({
         !interactive && styles.still,
         style,
       ]}
-      // A screen that is out of sight measures 0 in a browser.
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      onLayout={onLayout}
     >
       <MapCanvas
         ref={canvas}
@@ -98,7 +98,7 @@ export function TransitMap({
         interactive={interactive}
         onReady={onReady}
         onGesture={() => onPan?.()}
-        onSettle={onSettle}
+        onSettle={setViewport}
       >
         <MapShapes id="route-lines" data={lineData} layers={LINE_LAYERS} />
         <MapShapes id="pins" data={pinData} layers={PIN_LAYERS} onPress={onPress} />

@@ -12,7 +12,7 @@ const ROAD_MODES = ['bus', 'coach'];
 const PIN_SIZES = {
   small: { radius: 4.5, farRadius: 2 },
   stop: { radius: 6.5, farRadius: 3 },
-  station: { radius: 9, farRadius: 6 },
+  large: { radius: 9, farRadius: 6 },
   selected: { radius: 9, farRadius: 8 },
 };
 
@@ -40,13 +40,13 @@ export function lineFeatures(lines) {
   return collection(features.filter(({ geometry }) => geometry.coordinates.length > 1));
 }
 
-function pinLook({ selected, small, passed, mode, colour, alertSeverity }) {
+function pinLook({ selected, small, large, passed, mode, colour, alertSeverity }) {
   const white = colours.surface;
   const solid = (fill) => ({ fill, ring: white, centre: white });
   if (selected) return { ...PIN_SIZES.selected, ...solid(colours.selectedStop) };
 
-  const isStation = Boolean(mode) && !ROAD_MODES.includes(mode);
-  const size = PIN_SIZES[small ? 'small' : isStation ? 'station' : 'stop'];
+  const isLarge = large || (Boolean(mode) && !ROAD_MODES.includes(mode));
+  const size = PIN_SIZES[small ? 'small' : isLarge ? 'large' : 'stop'];
   const alertFill = ALERT_FILLS[alertSeverity];
   if (alertFill) return { ...size, fill: alertFill, ring: colours[alertSeverity], centre: white };
 
@@ -54,7 +54,7 @@ function pinLook({ selected, small, passed, mode, colour, alertSeverity }) {
   if (small) return { ...size, fill: white, ring: passed ? faded(ink) : ink };
   return {
     ...size,
-    ...(isStation ? solid(colour ? ink : colours.ink) : { fill: white, ring: ink, centre: ink }),
+    ...(isLarge ? solid(colour ? ink : colours.ink) : { fill: white, ring: ink, centre: ink }),
   };
 }
 

@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colours, radius, shadows, space } from '../../config/theme';
+import { Sheet } from '../Sheet';
+import { TransitMap } from './TransitMap';
+import { useMeasuredHeight } from './useMeasuredHeight';
+
+const BAR_HEIGHT = 54;
+const PEEK_HEIGHT = 112;
+// The strip of map that stays in view under the bar, for the base map's credit.
+const CREDIT_HEIGHT = 32;
+const HALF = 1;
+const FULL = 2;
+
+// A map with `bar` in a pill at its top, under a sheet that rests at a peek, at half height or open.
+// `footInset` is the safe area under the sheet, on a screen with no tab bar.
+export function MapWithSheet({ bar, control, footInset = 0, children, ...map }) {
+  const barTop = useSafeAreaInsets().top + space.sm;
+  const { height, onLayout } = useMeasuredHeight();
+  const [rest, setRest] = useState(HALF);
+  const sheetTop = useSharedValue(height / 2);
+
+  const barFoot = barTop + BAR_HEIGHT;
+  const snapPoints = useMemo(
+    () => [PEEK_HEIGHT + footInset, Math.round(height / 2), height - barFoot - CREDIT_HEIGHT],
+    [height, barFoot, footInset],
+  );
+
+  return (
+    <View style={styles.frame} onLayout={onLayout}>
+      <View style={[styles.bar, { top: barTop }]}>{bar}</View>
+      <TransitMap
+        {...map}
+        // The open sheet is for reading: the map behind it stays as it was.
+        padding={{ top: barFoot, bottom: snapPoints[Math.min(rest, HALF)] }}
+        sheetTop={sheetTop}
+        control={rest !== FULL && control}
+      />
+      <Sheet
+        index={HALF}
+        snapPoints={snapPoints}
+        animatedPosition={sheetTop}
+        onChange={(index) => index >= 0 && setRest(index)}
+      >
+        {children}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    left: space.md,
+    right: space.md,
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colours.surface,
+    ...shadows.floating,
+  },
+});
