@@ -15,5 +15,10 @@ export function cachedRead({ clock, seconds, max = 1, load }) {
     ignoreFetchAbort: true,
     fetchMethod: async (key, stale) => ({ value: await load(key, stale?.value) }),
   });
-  return async (key = '') => (await cache.fetch(key)).value;
+  return async (key = '') => {
+    const status = {};
+    const loaded = await cache.fetch(key, { status });
+    if (!loaded) throw status.fetchError ?? new Error('A load that this call shared has failed');
+    return loaded.value;
+  };
 }

@@ -1,0 +1,3 @@
+export async function findOppositeStop(timetable, stop) {
+  return timetable.oppositeOf?.(stop.id);
+}
