@@ -14,7 +14,7 @@ const zipAs = (name) => (body) => zipSync({ [name]: Buffer.from(body) }, { level
 const keepBy =
   (field) =>
   (rows, { ids }) =>
-    Array.isArray(rows) ? rows.filter((row) => ids.split(',').includes(row[field])) : rows;
+    Array.isArray(rows) ? rows.filter((row) => ids.split(',').includes(row?.[field])) : rows;
 
 // As [feed, path below the feed's address, what the real server does to the content].
 const ENDPOINTS = [
@@ -32,6 +32,7 @@ const ENDPOINTS = [
   ['railReasons'],
   ['railIncidents'],
   ['tflArrivals', 'StopPoint/:ids/Arrivals', keepBy('naptanId')],
+  ['tflArrivals', 'StopPoint/:ids/ArrivalDepartures', keepBy('naptanId')],
   ['tflArrivals', 'Line/:ids/Arrivals', keepBy('lineId')],
   ['tflArrivals', 'Vehicle/:ids/Arrivals', keepBy('vehicleId')],
   ['tflStatus', 'Line/Mode/:ids/Status', keepBy('modeName')],

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { unzipSync } from 'fflate';
+import { asJson, railBoard, tflArrivals } from './onDemandAnswers.js';
 import { namesIn, readMaybeGzipped, servedAt, stampedFiles } from './stampedFiles.js';
 
 const WHOLE_FILES = {
@@ -22,23 +23,6 @@ const STAMPED_FOLDERS = {
 
 const formatOf = ({ path, ending }) =>
   ending === 'zip' ? Object.keys(unzipSync(readMaybeGzipped(path)))[0].slice(-3) : ending;
-
-// TfL's answers are filtered, so they are parsed. A recorded answer that is not JSON stays as it was.
-function asJson(served) {
-  try {
-    return Buffer.isBuffer(served) ? JSON.parse(new TextDecoder().decode(served)) : served;
-  } catch {
-    return served;
-  }
-}
-
-function tflArrivals(folders, { now, ids }) {
-  const named = asJson(servedAt(folders[ids] ?? [], now));
-  if (named !== undefined && !Array.isArray(named)) return named;
-  const answers = Object.values(folders).map((files) => asJson(servedAt(files, now)));
-  const lists = answers.filter(Array.isArray);
-  return lists.length > 0 ? lists.flat() : answers.find(Boolean);
-}
 
 /** A recording as a feed source (see feedServer/), with the instants at which its feeds changed. */
 export function openRecording(root) {
@@ -75,7 +59,7 @@ export function openRecording(root) {
   if (has('xml')) addStamped('busSiri', without('bin'));
   if (has('bin') || !has('xml')) addStamped('busRealtime', without('xml'));
 
-  addKeyed('railBoards', 'rail-boards', (by, { crs, now }) => servedAt(by[crs] ?? [], now));
+  addKeyed('railBoards', 'rail-boards', (by, call) => railBoard(by, call, source.stops));
   addKeyed('railServices', 'rail-services', (by, { rid, now }) => servedAt(by[rid] ?? [], now));
   addKeyed('tflArrivals', 'tfl-arrivals', tflArrivals);
 

@@ -1,0 +1,157 @@
+// National Rail's Darwin, staff version (LDBSVWS). A platform that the public must not see goes no
+// further than this file.
+import { z } from 'zod';
+import { dayToDate, parseInstant } from '../time/london.js';
+import { settleTimes } from './darwinTimes.js';
+
+const MODES = { trainServices: 'rail', busServices: 'bus', ferryServices: 'ferry' };
+
+const list = z.array(z.any()).nullish();
+const boardSchema = z.looseObject({
+  generatedAt: z.string(),
+  crs: z.string(),
+  trainServices: list,
+  busServices: list,
+  ferryServices: list,
+  nrccMessages: list,
+});
+const serviceSchema = z.looseObject({ rid: z.string().regex(/^[A-Za-z0-9]+$/), uid: z.string() });
+const detailsSchema = serviceSchema.extend({
+  generatedAt: z.string(),
+  locations: z.array(z.any()),
+});
+const reasonsSchema = z.array(z.looseObject({ code: z.number() }));
+
+function check(schema, answer, what) {
+  if (!schema.safeParse(answer).success) throw new Error(`Darwin's answer is not ${what}`);
+}
+
+const timeOf = (point, field) =>
+  (point[`${field}Specified`] && parseInstant(point[field])) || undefined;
+
+const placeOf = ({ locationName, crs, tiploc }) => ({ name: locationName, crs, tiploc });
+
+// `NoLog` is a point that the train has passed without a report.
+const hasHappened = (type) => type === 'Actual' || type === 'NoLog';
+
+/** `arrival` and `departure` are actual once they have happened, and until then forecasts. */
+function callOf(point) {
+  const isCancelled = Boolean(point.isCancelled);
+  // A cancelled call keeps its booked times as forecasts, and an unknown delay has a mere guess.
+  const forecast = (field, type) =>
+    isCancelled || type === 'Delayed' ? undefined : timeOf(point, field);
+  const [actualArrival, actualDeparture] = [timeOf(point, 'ata'), timeOf(point, 'atd')];
+  const hasLeft = Boolean(actualDeparture) || hasHappened(point.departureType);
+  return {
+    ...placeOf(point),
+    bookedArrival: timeOf(point, 'sta'),
+    bookedDeparture: timeOf(point, 'std'),
+    arrival: actualArrival ?? forecast('eta', point.arrivalType),
+    departure: actualDeparture ?? forecast('etd', point.departureType),
+    hasArrived: hasLeft || Boolean(actualArrival) || hasHappened(point.arrivalType),
+    hasLeft,
+    isReported: Boolean(hasLeft ? actualDeparture : actualArrival),
+    isDelayUnknown: (point.departureType ?? point.arrivalType) === 'Delayed',
+    isCancelled,
+    // Answers have the first spelling, and the schema the second.
+    isSuppressed: Boolean(
+      point.serviceIsSupressed || point.serviceIsSuppressed || point.isOperationalCall,
+    ),
+    platform: (!point.platformIsHidden && point.platform) || undefined,
+    divides: point.associations?.some((link) => link.category === 'divide' && !link.isCancelled),
+  };
+}
+
+const isPublicCall = (point) => point?.crs && !point.isPass && !point.isOperational;
+
+function callsOf(points, { anchor, seenAt }) {
+  const calls = [];
+  for (const point of points.filter(isPublicCall)) {
+    calls.push(settleTimes(callOf(point), { anchor: calls.at(-1)?.booked ?? anchor, seenAt }));
+  }
+  return calls;
+}
+
+const reasonCode = (reason) => reason?.Value ?? reason?.value;
+
+const factsOf = (service) => ({
+  rid: service.rid,
+  uid: service.uid,
+  operatorCode: service.operatorCode,
+  operatorName: service.operator,
+  isPassenger: service.isPassengerService !== false,
+  cancelCode: reasonCode(service.cancelReason),
+  delayCode: reasonCode(service.delayReason),
+});
+
+/** A clock that runs ahead of ours must not keep an answer fresh. */
+const generatedAt = (answer, now) => Math.min(parseInstant(answer.generatedAt) || now, now);
+
+function boardService(row, { board, tiploc, mode, seenAt }) {
+  const point = { ...row, locationName: board.locationName, crs: board.crs, tiploc };
+  const call = settleTimes(callOf(point), { anchor: seenAt, seenAt });
+  const around = { anchor: call.booked, seenAt };
+  const ends = row.currentDestinations?.length ? row.currentDestinations : (row.destination ?? []);
+  const later = row.subsequentLocations ? callsOf(row.subsequentLocations, around) : undefined;
+
+  // A train cut short at this station still calls, but to a rider waiting for it, it is cancelled.
+  const goesNoFurther = later?.length
+    ? later.every((next) => next.isCancelled)
+    : !call.departure && !call.isDelayUnknown && ends[0]?.crs === board.crs;
+  if (goesNoFurther) Object.assign(call, { isCancelled: true, departure: undefined });
+  if (board.platformsAreHidden) call.platform = undefined;
+
+  return {
+    ...factsOf(row),
+    mode,
+    seenAt,
+    destinations: ends.map(placeOf),
+    hasLaterCancellation: Boolean(row.futureCancellation),
+    earlier: callsOf(row.previousLocations ?? [], around),
+    call,
+    later,
+  };
+}
+
+/** A board does not give its own `tiploc`. Without details, a service's `later` calls are undefined. */
+export function parseBoard(board, { tiploc, now }) {
+  check(boardSchema, board, 'a station board');
+  const seenAt = generatedAt(board, now);
+  const isWithheld = Boolean(board.servicesAreUnavailable);
+  const services = Object.entries(MODES).flatMap(([field, mode]) =>
+    (board[field] ?? [])
+      .filter((row) => !isWithheld && serviceSchema.safeParse(row).success)
+      .map((row) => boardService(row, { board, tiploc, mode, seenAt })),
+  );
+  const hidesPlatforms = Boolean(board.platformsAreHidden);
+  return { seenAt, isWithheld, hidesPlatforms, services, messages: board.nrccMessages ?? [] };
+}
+
+export function parseServiceDetails(details, now) {
+  check(detailsSchema, details, "a service's details");
+  const seenAt = generatedAt(details, now);
+  return {
+    ...factsOf(details),
+    mode: MODES[`${details.serviceType}Services`] ?? 'rail',
+    seenAt,
+    calls: callsOf(details.locations, { anchor: seenAt, seenAt }),
+  };
+}
+
+/** By code, as `{ delayed, cancelled }` sentences. */
+export function parseReasons(reasons) {
+  check(reasonsSchema, reasons, 'a list of reasons');
+  return Object.fromEntries(
+    reasons.map(({ code, lateReason, cancReason }) => [
+      code,
+      { delayed: lateReason, cancelled: cancReason },
+    ]),
+  );
+}
+
+/**
+ * Darwin's id for a run is its date and UID, with the UID's letter as a character code. That holds
+ * in every answer seen but is not documented, so check the UID of what comes back.
+ */
+export const likelyRid = (uid, startDay) =>
+  `${dayToDate(startDay).replaceAll('-', '')}${uid.charCodeAt(0)}${uid.slice(1)}`;

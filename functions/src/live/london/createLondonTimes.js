@@ -1,0 +1,44 @@
+import { busBoard } from './busBoard.js';
+import { followPredicted } from './followPredicted.js';
+import { followBus, followTrain } from './followTimetabled.js';
+import { railStationBoard, stationBoard } from './stationBoard.js';
+import { createTflClient } from './tflClient.js';
+import { isLondonBusStop, isTflStation, mayHaveTflTrains } from './tflNetwork.js';
+import { parseTripId } from './tripIds.js';
+
+/** The live source for the Tube, DLR, trams and London's buses. Without a key it covers nothing. */
+export function createLondonTimes({ busTimes, ...outside }) {
+  const { feeds } = outside;
+  const tfl = createTflClient(outside);
+  const hasKey = Boolean(feeds.tflArrivals);
+  const isTflStop = (stopId) => isTflStation(stopId) || isLondonBusStop(stopId);
+
+  return {
+    // Darwin has the Overground and the Elizabeth line too, with every other train at their stations.
+    coversStop: (stop) =>
+      hasKey && (isTflStop(stop.id) || (!feeds.railBoards && mayHaveTflTrains(stop))),
+
+    coversTrip(tripId, trip) {
+      if (!trip) return hasKey && Boolean(parseTripId(tripId));
+      return (
+        hasKey && trip.mode !== 'coach' && trip.stopTimes.some(({ stopId }) => isTflStop(stopId))
+      );
+    },
+
+    board(request) {
+      const { id } = request.stop;
+      if (isLondonBusStop(id)) return busBoard({ tfl, busTimes }, request);
+      return isTflStation(id) ? stationBoard(tfl, request) : railStationBoard(tfl, request);
+    },
+
+    journey(request) {
+      const { trip, tripId } = request;
+      if (!trip) return followPredicted({ tfl, busTimes }, parseTripId(tripId), request);
+      return trip.mode === 'bus'
+        ? followBus({ tfl, busTimes }, request)
+        : followTrain(tfl, request);
+    },
+
+    health: tfl.health,
+  };
+}

@@ -1,0 +1,22 @@
+/**
+ * Pairs each item with one candidate at most, the cheapest pairs first, and gives a Map from item
+ * to candidate. `costOf(item, candidate)` is Infinity for two that cannot be the same thing.
+ */
+export function pairNearest(items, candidates, costOf) {
+  const options = [];
+  for (const item of items) {
+    for (const candidate of candidates) {
+      const cost = costOf(item, candidate);
+      if (cost < Infinity) options.push({ item, candidate, cost });
+    }
+  }
+
+  const pairs = new Map();
+  const taken = new Set();
+  for (const { item, candidate } of options.sort((a, b) => a.cost - b.cost)) {
+    if (pairs.has(item) || taken.has(candidate)) continue;
+    pairs.set(item, candidate);
+    taken.add(candidate);
+  }
+  return pairs;
+}
