@@ -14,7 +14,7 @@ export function badgeWidthFor(names) {
   return names.some(isWordy) ? NAME_WIDTH : NUMBER_WIDTH;
 }
 
-export function LineBadge({ line, small, width, withIcon }) {
+export function LineBadge({ line, small, width, withIcon, maxFontSizeMultiplier = 2 }) {
   const { fill, text } = lineColours(line);
   const isSqueezed = Boolean(width) && isWordy(line.name);
   return (
@@ -35,6 +35,7 @@ export function LineBadge({ line, small, width, withIcon }) {
           weight="bold"
           colour={text}
           centred
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           numberOfLines={isSqueezed ? 3 : 1}
           style={[styles.name, isSqueezed && line.name.length > 9 && styles.squeezed]}
         >
