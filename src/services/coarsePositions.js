@@ -11,9 +11,9 @@ const WRITERS = {
   bbox: (edges) => edges.map((edge, index) => coarse(edge, index < 2 ? Math.floor : Math.ceil)),
 };
 
-export function paramsToSend(params = {}) {
+export function paramsToSend(params) {
   return Object.fromEntries(
-    Object.entries(params)
+    Object.entries(params ?? {})
       .filter(([, value]) => value !== undefined && value !== null)
       .map(([name, value]) => [name, String(WRITERS[name]?.(value) ?? value)]),
   );
