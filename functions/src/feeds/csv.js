@@ -3,16 +3,28 @@ import { FeedError } from './download.js';
 
 const MAX_LINE_LENGTH = 100_000;
 const DEFAULT_MAX_ROWS = 5_000_000;
+// The rows of a larger piece outlive the young heap, and collecting them doubles the time.
+const PIECE_LENGTH = 24_000;
+const SPACED_QUOTES = /(?<=^|,) *("[^"\n]*(?:""[^"\n]*)*") *(?=,|$)/gm;
 
 /** A field is a slice of a large piece of the file, and would keep all of it in memory. */
 export const detach = (field) => Buffer.from(field).toString();
 
+async function* inPieces(stream) {
+  for await (const text of stream.setEncoding('utf8')) {
+    for (let start = 0; start < text.length; start += PIECE_LENGTH) {
+      yield text.slice(start, start + PIECE_LENGTH);
+    }
+  }
+}
+
 /** Pieces of text that hold whole lines, joined by line feeds. */
 async function* wholeLines(stream, name) {
   let rest = '';
-  for await (const chunk of stream.setEncoding('utf8')) {
+  for await (const piece of inPieces(stream)) {
+    const raw = rest + piece;
     // A return at the very end may be half of a CRLF.
-    const text = (rest + chunk).replace(/\r(\n|(?!$))/g, '\n');
+    const text = raw.includes('\r') ? raw.replace(/\r(\n|(?!$))/g, '\n') : raw;
     const end = text.lastIndexOf('\n');
     rest = text.slice(end + 1);
     if (rest.length > MAX_LINE_LENGTH) {
@@ -25,8 +37,10 @@ async function* wholeLines(stream, name) {
 
 /** A row whose quotes do not pair up is null, and does not swallow the rows after it. */
 function parseLines(text, delimiter) {
-  const tidy = text.includes('"') ? text.replace(/(^|,) +"|" +$/gm, '$1"') : text;
-  const { data, errors } = Papa.parse(tidy, { delimiter, newline: '\n' });
+  const tidy = text.includes('"') ? text.replace(SPACED_QUOTES, '$1') : text;
+  let parsed;
+  Papa.parse(tidy, { delimiter, newline: '\n', chunk: (results) => (parsed = results) });
+  const { data, errors } = parsed;
   if (errors.length === 0) return data.length > 0 ? data : [['']];
   const lines = tidy.split('\n');
   return lines.length === 1 ? [null] : lines.flatMap((line) => parseLines(line, delimiter));
@@ -84,5 +98,7 @@ export async function eachCsvRecord(stream, table, onRecord) {
       if (reason) skipped?.add(`${name} row ${rowsBefore + index + 1}`, reason);
     }
     rowsBefore += rows.length;
+    // A spent parser holds its rows until a full collection, so they would all be moved to the old heap.
+    rows.length = 0;
   }
 }

@@ -40,10 +40,10 @@ async function runImport({ store, clock, feeds, log }, names) {
 
   const earlierRoutes = previous ? (await openTimetable(store, previous).catalogue()).routes : [];
   const timetable = assembleTimetable(sources, { firstDay, today, earlierRoutes });
-  if (timetable.stops.length === 0)
+  if (timetable.listedStops.length === 0)
     throw new FeedError('Nothing was imported. No stop is open in Britain');
   const counts = {
-    stops: timetable.stops.length,
+    stops: timetable.listedStops.length,
     routes: timetable.routes.length,
     patterns: timetable.patterns.length,
     trips: sum(timetable.patterns, (pattern) => pattern.trips.length),

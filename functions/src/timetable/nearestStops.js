@@ -26,8 +26,8 @@ export async function nearestStops(
     waiting = waiting.filter((cell) => cell.distance <= reach);
     if (waiting.length === 0) break;
     const cells = await Promise.all(waiting.splice(0, count).map(({ number }) => cellAt(number)));
-    for (const { stops } of cells) {
-      for (const stop of stops) {
+    for (const { listedStops } of cells) {
+      for (const stop of listedStops) {
         if (stop.lon < west || stop.lon > east || stop.lat < south || stop.lat > north) continue;
         const distance = metresBetween(centre, stop);
         if (distance <= reach) found.push({ stop, distance });

@@ -8,7 +8,7 @@ const BRANDS = new Map(Object.entries({
   AW: 'TfW', CH: 'Chiltern', CS: 'Sleeper', EM: 'EMR', GC: 'GC', GN: 'GN', GR: 'LNER', GW: 'GWR',
   GX: 'Gatwick Exp', HX: 'Heathrow Exp', LD: 'Lumo', LE: 'Anglia', LF: 'Lumo', LM: 'West Mids',
   LO: 'Overground', LT: 'Tube', NT: 'Northern', QC: 'CalMac', SW: 'SWR', TP: 'TPE', TW: 'Metro',
-  VT: 'Avanti', XR: 'Elizabeth', ZZ: 'Train',
+  VT: 'Avanti', XR: 'Elizabeth', ZZ: 'Link',
 }));
 
 /** A train operator's name, short enough for a badge. */

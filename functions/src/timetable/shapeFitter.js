@@ -1,4 +1,5 @@
 import polyline from '@mapbox/polyline';
+import { pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
 import { detach } from '../feeds/csv.js';
 import { rulerAt } from '../geo/distance.js';
@@ -70,6 +71,25 @@ function costAt(a, b, share, stop) {
   return onRight ? metres + Math.min(metres, WRONG_SIDE_METRES) : metres;
 }
 
+/** Simplifies between sharp turns, or a road driven there, back and there again would become one. */
+function simplified(points) {
+  const distinct = points.filter(
+    (point, index) => index === 0 || gap(point, points[index - 1]) > 0,
+  );
+  const turns = range(1, distinct.length - 1).filter((index) => {
+    const [a, b, c] = [distinct[index - 1], distinct[index], distinct[index + 1]];
+    return (b.x - a.x) * (c.x - b.x) + (b.y - a.y) * (c.y - b.y) < 0;
+  });
+  const stretches = pairs([0, ...turns, distinct.length - 1], (from, to) =>
+    simplify(distinct.slice(from, to + 1), TOLERANCE_METRES, true),
+  );
+  return [
+    points[0],
+    ...stretches.flatMap((stretch) => stretch.slice(1)).slice(0, -1),
+    points.at(-1),
+  ];
+}
+
 /**
  * Gives `fit(stops)` for a shape's points: the simplified `polyline` from the first stop to the
  * last, and the `stopVertex` at which each stop lies; or undefined when it is not their route.
@@ -79,7 +99,7 @@ export function createShapeFitter(points) {
   const metresPerLon = ruler.distance([0, 0], [1, 0]);
   const metresPerLat = ruler.distance([0, 0], [0, 1]);
   const toPlane = ({ lat, lon }) => ({ x: lon * metresPerLon, y: lat * metresPerLat });
-  const line = simplify(points.map(toPlane), TOLERANCE_METRES, true);
+  const line = simplified(points.map(toPlane));
 
   return (stops) => {
     if (stops.some((stop) => stop.lat === undefined)) return undefined;

@@ -18,7 +18,7 @@ const STAND = /^(?:Stand|Bay|Stance|Platform|Gate|Berth) (\w+)$/;
 
 const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-export const singleSpaced = (text) => text.replace(/\s{2,}/g, ' ');
+export const singleSpaced = (text) => text.replace(/\s{2,}|[^\S ]/g, ' ');
 
 /** Text in capitals throughout, as some councils and the railway write it, gets ordinary case. */
 export const unshouted = (text) =>
@@ -30,7 +30,7 @@ export const unshouted = (text) =>
 export function tidyIndicator(text) {
   const given = singleSpaced(text.trim());
   const lower = given.toLowerCase();
-  if (!/[a-z\d]/.test(lower) || /^(?:stop|n\/a|none)$/.test(lower)) return undefined;
+  if (!/[a-z\d]/.test(lower) || /^(?:stop|n\/a|none|\d{4,})$/.test(lower)) return undefined;
 
   const compact = lower.replace(/\b(north|south)[ -]?|(east|west)/g, (word) => word[0]);
   const [, arrow, bound] = HEADING.exec(compact) ?? [];

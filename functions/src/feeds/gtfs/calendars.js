@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { dateToDay } from '../../time/london.js';
 import { daysBetween, everyWeekday } from '../../timetable/daySets.js';
+import { parseCount } from './fields.js';
 
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const CALENDARS = {
@@ -33,9 +34,9 @@ export async function readCalendars(archive, firstDay) {
   await archive.read(CALENDARS, ([id, start, end, ...flags]) => {
     const bad = [start, end].find((date) => Number.isNaN(parseDay(date)));
     if (bad !== undefined) return `"${bad}" is not a date in the form YYYYMMDD`;
-    if (!flags.every((flag) => /^[01]?$/.test(flag))) return 'its weekdays are not all 0 or 1';
+    if (!flags.every((flag) => parseCount(flag) <= 1)) return 'its weekdays are not all 0 or 1';
     const weekly = weekdays.reduce(
-      (days, set, index) => (flags[index] === '1' ? days | set : days),
+      (days, set, index) => (Number(flags[index]) ? days | set : days),
       0n,
     );
     const days = weekly & daysBetween(firstDay, parseDay(start), parseDay(end));

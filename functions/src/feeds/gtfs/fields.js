@@ -26,10 +26,12 @@ export function parseCount(text) {
 
 export const MICRODEGREES = 1e6;
 
-/** To the nearest 10 cm. Feeds write 0,0 or blanks for a place that they do not know. */
+const atGridOrigin = (lat, lon) => Math.abs(lat - 49.766) < 0.01 && Math.abs(lon + 7.557) < 0.01;
+
+/** To the nearest 10 cm. For a place unknown, feeds give blanks, or 0,0 on the globe or the grid. */
 export function parsePosition(latitude, longitude) {
   const lat = Math.round(latitude * MICRODEGREES) / MICRODEGREES;
   const lon = Math.round(longitude * MICRODEGREES) / MICRODEGREES;
   const known = lat !== 0 && longitude !== '' && Math.abs(lat) < 90 && Math.abs(lon) <= 180;
-  return known ? { lat, lon } : undefined;
+  return known && !atGridOrigin(lat, lon) ? { lat, lon } : undefined;
 }

@@ -72,10 +72,11 @@ export async function readPatterns(archive, { routes, stops, services }) {
   const feedKeys = [];
 
   for (const [id, trip] of listed.indexes) {
-    const calls = soundCalls(callsOf(trip), stops.list, (call, reason) =>
-      archive.skipped.add(`stop_times.txt trip ${id} call ${call.sequence}`, reason),
-    );
-    if (calls.length < 2 || calls.length > MAX_CALLS) {
+    const rows = callsOf(trip);
+    const skipCall = (call, reason) =>
+      archive.skipped.add(`stop_times.txt trip ${id} call ${call.sequence}`, reason);
+    const calls = rows.length > MAX_CALLS ? [] : soundCalls(rows, stops.list, skipCall);
+    if (calls.length < 2) {
       archive.skipped.add(`trips.txt trip ${id}`, `it does not have 2 to ${MAX_CALLS} calls`);
       continue;
     }

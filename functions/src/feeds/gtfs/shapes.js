@@ -8,7 +8,7 @@ const SHAPES = {
   maxRows: 80_000_000,
   required: ['shape_id', 'shape_pt_sequence', 'shape_pt_lat', 'shape_pt_lon'],
 };
-const MAX_POINTS = 100_000;
+const MAX_POINTS = 50_000;
 
 /** Gives each pattern whose shape suits its stops a `shape`. */
 export async function addShapes(archive, { patterns, shapeIds, stops }) {

@@ -8,7 +8,7 @@ const STOP_TIMES = {
   required: ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'],
   optional: ['pickup_type', 'drop_off_type', 'timepoint', 'stop_headsign'],
 };
-const NOT_AVAILABLE = '1';
+const NOT_AVAILABLE = 1;
 
 // A call's `terms` hold its flags in the low bits, and its headsign's label above them.
 const FLAG_BITS = 3;
@@ -36,9 +36,9 @@ export async function readStopTimes(archive, { trips, stops, labels }) {
     if (departure === undefined) return `"${departs}" is not a time`;
 
     const terms =
-      (pickUp === NOT_AVAILABLE ? 0 : PICKS_UP) |
-      (dropOff === NOT_AVAILABLE ? 0 : SETS_DOWN) |
-      (timepoint === '1' && arrival !== UNTIMED ? TIMING_POINT : 0) |
+      (Number(pickUp) === NOT_AVAILABLE ? 0 : PICKS_UP) |
+      (Number(dropOff) === NOT_AVAILABLE ? 0 : SETS_DOWN) |
+      (Number(timepoint) === 1 && arrival !== UNTIMED ? TIMING_POINT : 0) |
       (headsign ? labels.of(headsign) << FLAG_BITS : 0);
     rows.add(trip, [sequence, stop, arrival, departure, terms]);
     return undefined;

@@ -28,7 +28,10 @@ export async function readStops(archive) {
     const parentId = parent.toUpperCase();
     indexes.set(id, list.length);
     list.push({ id, name, lat, lon, code, boardable, parentId, platform, changeSeconds: 0 });
-    return undefined;
+    // The stop stays, as its trips need it and the register may know where it is.
+    return Number.isFinite(latitude * longitude)
+      ? undefined
+      : `the position of ${id} is not two numbers`;
   });
 
   await archive.read(TRANSFERS, ([from, to, seconds]) => {

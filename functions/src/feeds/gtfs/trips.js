@@ -33,7 +33,7 @@ export async function readTrips(archive, { routes, services, labels }) {
     trips.route.push(route);
     trips.service.push(serviceIndexes.of(serviceId));
     trips.headsign.push(labels.of(headsign));
-    trips.direction.push(['0', '1'].indexOf(direction));
+    trips.direction.push([0, 1].indexOf(parseCount(direction)));
     // Each operator numbers its own blocks.
     trips.block.push(blocks.of(block && `${routes.list[route].operatorCode} ${block}`));
     trips.shape.push(shapeIds.of(shapeId));

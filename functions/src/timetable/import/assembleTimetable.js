@@ -26,7 +26,7 @@ function modeOf({ mode, routes, registered }) {
     : routes[0].mode;
 }
 
-/** Joins the sources' editions into the `stops`, `aliases`, `routes` and `patterns` to be packed. */
+/** Joins the sources' editions into the stops, routes and patterns to be packed. */
 export function assembleTimetable(sources, { firstDay, today, earlierRoutes }) {
   const editionsOf = (name) => sources[name]?.editions ?? [];
   const latestStops = (name) => editionsOf(name).at(-1)?.content.stops ?? [];
@@ -46,8 +46,9 @@ export function assembleTimetable(sources, { firstDay, today, earlierRoutes }) {
   const patterns = routes.flatMap((route) => route.patterns);
 
   noteService(routes);
-  const { stops, aliases } = merger.listed();
+  const { stops, aliases } = merger.finish();
   for (const stop of stops) stop.mode = modeOf(stop);
-  pairOppositeStops(stops, patterns);
-  return { stops, aliases, routes, patterns };
+  const listedStops = stops.filter((stop) => stop.listed);
+  pairOppositeStops(listedStops, patterns);
+  return { stops, listedStops, aliases, routes, patterns };
 }

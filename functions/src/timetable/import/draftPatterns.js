@@ -15,21 +15,19 @@ function busFeedLineOf(feedRoute, stops, directionId) {
   return { line, mode, shortName, directionId };
 }
 
-/** A stop of unknown position stays in its trips, drawn at a neighbour, but nobody is sent to it. */
-function placeUnlocated(stops, flags) {
-  return flags.map((flag, seq) => {
-    const stop = stops[seq];
-    if (stop.lat === undefined) {
-      const { lat, lon } = stops[seq - 1] ?? stops.find((other) => other.lat !== undefined);
-      Object.assign(stop, { lat, lon, located: false });
-    }
-    return stop.located ? flag : 0;
+/** A stop of unknown position is drawn in its trips at the stop before. */
+function placeUnlocated(stops) {
+  stops.forEach((stop, seq) => {
+    if (stop.lat !== undefined) return;
+    const { lat, lon } = stops[seq - 1] ?? stops.find((other) => other.lat !== undefined);
+    Object.assign(stop, { lat, lon, located: false });
   });
 }
 
 function draftPattern(pattern, places, { routes, offsets }, source) {
   const stops = places.map((place) => place.stop);
   if (stops.every((stop) => stop.lat === undefined)) return null;
+  placeUnlocated(stops);
   const feedRoute = routes[pattern.route];
   const { directionId, ...line } =
     source === 'rail'
@@ -51,7 +49,7 @@ function draftPattern(pattern, places, { routes, offsets }, source) {
     platforms: places.some((place) => place.platform)
       ? places.map((place) => place.platform)
       : undefined,
-    flags: placeUnlocated(stops, pattern.flags),
+    flags: pattern.flags,
     shape: pattern.shape,
     offsets,
     trips: [],

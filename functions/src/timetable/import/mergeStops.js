@@ -39,6 +39,7 @@ const newStop = (id, { name, indicator }, mode, { lat, lon }) => ({
   registered: false,
   open: true,
   located: true,
+  listed: false,
   routes: undefined,
   weeklyCalls: 0,
   opposite: undefined,
@@ -187,14 +188,17 @@ export function createStopMerger() {
       return { stop, platform: /^bus$/i.test(platform) ? '' : platform };
     },
 
-    /** The stops that riders can find, and the other ids that lead to them. Call it last. */
-    listed() {
-      const listed = stops.filter(
-        (stop) => (stop.open || stop.routes) && stop.located && inBritain(stop),
-      );
-      const wanted = new Set(listed);
-      const aliases = [...byId].filter(([id, stop]) => id !== stop.id && wanted.has(stop));
-      return { stops: listed, aliases };
+    /**
+     * The stops in use, and the other ids that lead to them. One abroad or of unknown position has a
+     * board, but is not `listed` on the map or in search.
+     */
+    finish() {
+      for (const stop of stops) {
+        stop.listed = Boolean(stop.open || stop.routes) && stop.located && inBritain(stop);
+      }
+      const inUse = (stop) => stop.listed || stop.routes;
+      const aliases = [...byId].filter(([id, stop]) => id !== stop.id && inUse(stop));
+      return { stops: stops.filter(inUse), aliases };
     },
   };
 }

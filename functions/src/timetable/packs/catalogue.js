@@ -3,7 +3,7 @@ import { createIndex, fromColumns, toColumns } from './columns.js';
 import { createStopIndex } from './stopIndex.js';
 
 /** The national lists of stops and routes. Stops are named by their place in `stops`. */
-export function packCatalogue({ stops, aliases, routes, patterns }) {
+export function packCatalogue({ listedStops: stops, aliases, routes, patterns }) {
   const index = createIndex(stops);
   const numbersOf = (some) => some.map(index.find).filter((number) => number !== undefined);
   const trains = patterns.filter(({ route }) => route.source === 'rail' && route.mode === 'rail');
@@ -21,7 +21,7 @@ export function packCatalogue({ stops, aliases, routes, patterns }) {
       lat: Float64Array.from(stops, (stop) => stop.lat),
       lon: Float64Array.from(stops, (stop) => stop.lon),
     },
-    aliases: aliases.map(([id, stop]) => [id, index.find(stop)]),
+    aliases: aliases.filter(([, stop]) => stop.listed).map(([id, stop]) => [id, index.find(stop)]),
     routes: routes.map((found) => ({ ...found.route, stops: stopsServed(found.patterns) })),
     railSequences: [...distinct.values()].map(({ route, stops: path }) => ({
       operatorCode: route.operatorCode,
@@ -45,7 +45,7 @@ export function openCatalogue({ stops, aliases, routes, railSequences }) {
 }
 
 /** Rail and London feeds name stations all over the country, too many to look up one by one. */
-export function packStations({ stops, aliases }) {
+export function packStations({ listedStops: stops, aliases }) {
   const isStationId = (id) => /^9[14]0G/.test(id);
   const others = group(
     aliases.filter(([id]) => isStationId(id)),
@@ -60,7 +60,7 @@ export function packStations({ stops, aliases }) {
 }
 
 /** What only the search index needs of the catalogue's stops. */
-export const packStopDetails = ({ stops }) =>
+export const packStopDetails = ({ listedStops: stops }) =>
   toColumns(stops, ['locality', 'parentLocality', 'street', 'bearing', 'weeklyCalls']);
 
 export function listStops(catalogue, details) {

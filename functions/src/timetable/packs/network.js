@@ -76,7 +76,9 @@ export function packNetwork(patterns, moreStopFields = []) {
     described.add(routes.of(pattern.route), pattern.directionId, labels.of(pattern.headsign));
     pattern.stops.forEach((stop, seq) => {
       const platform = platforms ? labels.of(platforms[seq]) : 0;
-      calls.add(stops.of(stop), flags[seq], platform, headsigns ? labels.of(headsigns[seq]) : 0);
+      const headsign = headsigns ? labels.of(headsigns[seq]) : 0;
+      // No plan may send a rider to a stop whose position is a guess.
+      calls.add(stops.of(stop), stop.located ? flags[seq] : 0, platform, headsign);
     });
   }
 

@@ -77,7 +77,8 @@ export function openCell(pack, days) {
   }
 
   return {
-    stops: stops.slice(0, opposite.length),
+    stops,
+    listedStops: stops.filter((_, place) => pack.listed[place]),
     oppositeOf: (place) => stops[opposite[place]],
     routesAt: (place) => stops[place].routeIds.map((id) => routesById.get(id)),
     onwardStops: (call) => (onwardStops ??= openOnward(onward))(call),

@@ -146,6 +146,7 @@ export function packCell({ stops, patterns }) {
     ...times,
     stops: toColumns(named.values, STOP_FIELDS),
     stopRoutes,
+    listed: Uint8Array.from(stops, (stop) => stop.listed),
     opposite,
     firstCall: runStarts([...callsByStop.values()], (ofStop) => ofStop.length),
     calls: calls.columns(),
