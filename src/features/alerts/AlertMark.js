@@ -3,5 +3,5 @@ import { SEVERITIES } from './severities';
 
 export function AlertMark({ severity, size = 16 }) {
   const Icon = SEVERITIES[severity].icon;
-  return <Icon size={size} color={tones[severity].colour} fill={tones[severity].tint} />;
+  return <Icon size={size} color={tones[severity].colour} />;
 }
