@@ -20,6 +20,8 @@ export function createRuns(network, shapes) {
       endTime: originTime + arrivals.at(-1),
       arrivals,
       departures: profile(trips.departures[trip]),
+      // Worked out when it is first predicted.
+      plan: undefined,
     };
   }
 

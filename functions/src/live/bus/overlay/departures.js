@@ -1,8 +1,7 @@
 import { SCHEDULED_GRACE_SECONDS, asScheduled } from '../../../boards/scheduled.js';
 import { MINUTE } from '../../../time/london.js';
-import { LIVE_SECONDS, NO_SIGNAL_SECONDS, SIGNAL_LOST_SECONDS } from '../limits.js';
+import { LATE_SECONDS, LIVE_SECONDS, NO_SIGNAL_SECONDS, SIGNAL_LOST_SECONDS } from '../limits.js';
 
-const LATE_SECONDS = MINUTE;
 // A line counts as tracked across the layover of its only bus.
 const TRACKED_LINE_SECONDS = 15 * MINUTE;
 

@@ -7,7 +7,7 @@ import { chooseLead, isOnRoute } from '../tracking/lead.js';
 import { scheduledAt } from '../tracking/plausibility.js';
 import { isProven, newTrack } from '../tracking/track.js';
 import { predictTimes } from './predict.js';
-import { steadied } from './steady.js';
+import { steady } from './steady.js';
 
 // Longer than any jam: the bus is parked or broken down, with its ticket machine still on.
 const PARKED_SECONDS = 40 * MINUTE;
@@ -32,7 +32,7 @@ function forecastFrom(track, journey, history) {
   let times = before?.times;
   if (!isSameBus || (before.fixedAt !== track.fixedAt && !isParked(track, run))) {
     times = predictTimes(history, run, track);
-    if (isSameBus && before.liveCalls > 0) steadied(times, before, track);
+    if (isSameBus && before.liveCalls > 0) steady(times, before, track);
   }
   return {
     vehicle: track.vehicle,
@@ -61,7 +61,7 @@ function passDelayOn(fleet, journey) {
 
   const waiting = { ...newTrack(), along: 0, fixedAt: readyAt, movedAt: readyAt };
   const times = predictTimes(fleet.history, next.run, waiting);
-  if (next.forecast) steadied(times, next.forecast, { leftAt: [], fixedAt: forecast.fixedAt });
+  if (next.forecast) steady(times, next.forecast, { leftAt: [], fixedAt: forecast.fixedAt });
   next.forecast = {
     ...forecast,
     along: undefined,

@@ -5,7 +5,7 @@ import { MINUTE } from '../../../time/london.js';
 import { LIVE_SECONDS } from '../limits.js';
 import { isRunBy, tidyLine } from '../matching/lines.js';
 import { isListed } from '../matching/runs.js';
-import { learnFromMove } from '../prediction/learn.js';
+import { learnFromDrive } from '../prediction/learn.js';
 import { canBeRunning, journeyFor } from './journeys.js';
 import { reachIn } from './plausibility.js';
 import { advanceTrack, newTrack } from './track.js';
@@ -102,9 +102,8 @@ function follow(fleet, claims, journey, report) {
   }
   noteNames(track, run.path, report);
   if (!(report.at <= track.latest?.at)) {
-    const before = { passed: track.leftAt.length, along: track.along, at: track.fixedAt };
     advanceTrack(track, run, report);
-    learnFromMove(fleet.history, run, track, before);
+    if (track.droveFrom) learnFromDrive(fleet.history, run, track, track.droveFrom);
   }
   return track;
 }

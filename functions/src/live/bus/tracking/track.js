@@ -18,7 +18,9 @@ const STAND_METRES = 200;
 const LAYOVER_METRES = 400;
 const LATEST_RETURN_TO_STAND_SECONDS = 15 * 60;
 const PROVEN_METRES = 150;
+// A bus seems to slip back by GPS error, and by more as it circles a bus station.
 const SLIP_BACK_METRES = 120;
+const CIRCLE_BACK_METRES = 400;
 // A stray report or two in quick succession is noise, not a diversion.
 const ASTRAY_AFTER_SECONDS = 45;
 const HEADING_SECONDS = 5 * 60;
@@ -41,6 +43,10 @@ export const newTrack = (vehicle) => ({
   leftAt: [],
   astray: false,
   leftForAnother: false,
+  // Where it drove from along the route, if the latest report showed that.
+  droveFrom: undefined,
+  // The last call that it was seen to reach, and when.
+  reached: undefined,
   // Seconds that it took over its recent stretch of road, and that other buses take.
   pace: { took: 0, usual: 0 },
 });
@@ -60,6 +66,7 @@ function fix(track, report, along) {
 
 function jumpTo(track, { path: { leaveAlong } }, report, along) {
   while (along >= leaveAlong[track.leftAt.length]) track.leftAt.push(0);
+  track.reached = undefined;
   fix(track, report, along);
 }
 
@@ -71,6 +78,8 @@ function startAt(track, run, report, along) {
 
 function driveTo(track, { path: { leaveAlong } }, report, along) {
   const { leftAt, fixedAt } = track;
+  if (track.astray) track.reached = undefined;
+  else track.droveFrom = { along: track.along, at: fixedAt };
   while (along >= leaveAlong[leftAt.length]) {
     const share = (leaveAlong[leftAt.length] - track.along) / (along - track.along);
     leftAt.push(Math.round(fixedAt + share * (report.at - fixedAt)));
@@ -103,11 +112,11 @@ function firstPlace(run, report) {
 function nextPlace(track, run, report) {
   const { along } = track;
   const seconds = report.at - track.fixedAt;
-  const nearby = placesNear(run.path, report, along - SLIP_BACK_METRES, along + reachIn(seconds));
+  const nearby = placesNear(run.path, report, along - CIRCLE_BACK_METRES, along + reachIn(seconds));
   const places = nearby.filter(
     (place) =>
       canMove(run, along, place.along, seconds) &&
-      !(track.astray && headsBackwards(place)) &&
+      !(headsBackwards(place) && (track.astray || place.along < along - SLIP_BACK_METRES)) &&
       (isProven(track) || canBeAt(run, place, report.at)),
   );
   return cheapest(places, (place) => fitCost(place) + moveCost(run, along, place.along, seconds));
@@ -209,6 +218,7 @@ export function advanceTrack(track, run, { at, lat, lon, bearing }) {
   const report = { at, lat, lon, heading: headingOf({ at, lat, lon, bearing }, previous) };
   track.latest = report;
   track.leftForAnother = false;
+  track.droveFrom = undefined;
 
   if (isAtStand(track, run, report, previous)) {
     startAt(track, run, report, run.path.stopAlong[0]);
