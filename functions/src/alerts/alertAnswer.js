@@ -10,6 +10,14 @@ const MAX_PERIODS = 60;
 const byName = new Intl.Collator('en-GB', { numeric: true }).compare;
 const isoPeriod = ({ from, to }) => ({ from: toIso(from), to: to && toIso(to) });
 
+/** A title may not say where it is: "The lift is out of order". */
+function stopNamesOf(alert) {
+  const named = alert.drawnStops().filter(({ id, name }) => name !== id);
+  const names = [...new Set(named.map(({ name }) => name))];
+  const isLocal = alert.reaches.some((reach) => reach.focal) && [1, 2].includes(names.length);
+  return isLocal ? names : undefined;
+}
+
 function describe(alert, period) {
   const { reaches } = alert;
   const periods = alert.periods
@@ -35,6 +43,7 @@ function describe(alert, period) {
       .drawnStops()
       .slice(0, MAX_LISTED)
       .map(({ id }) => id),
+    stopNames: stopNamesOf(alert),
     lines: lines.sort((a, b) => byName(a.name, b.name)),
     activeFrom: periods[0].from,
     activeTo: periods[0].to,
@@ -80,11 +89,10 @@ const byStanding = (a, b) =>
 function answerFor([alert, hits], now) {
   const answer = alertAnswer(alert, now);
   const asked = hits.flatMap((hit) => hit.stopId ?? []);
-  if (asked.length === 0) return answer;
   return {
     ...answer,
     stopIds: [...new Set([...asked, ...answer.stopIds])],
-    // At a stop, it speaks of that stop: the closed one may be miles along the line.
+    // Only where it was asked about: the closed stop may be miles along the line.
     stopClosed: hits.some(({ reach }) => reach.closed) || undefined,
   };
 }

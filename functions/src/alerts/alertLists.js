@@ -71,8 +71,9 @@ export function createAlertLists({ alerts: { reader }, boards, feeds }) {
     });
 
     const inCircle = busStops.filter(({ distance }) => distance <= circle.radius);
+    const outdated = looks.flatMap((look) => look.outdated.map(({ reach }) => reach));
     const hits = [
-      ...near.hits.filter(({ reach }) => !reach.remote),
+      ...near.hits.filter(({ reach }) => !reach.remote && !outdated.includes(reach)),
       ...[...new Set(inCircle.map(({ id }) => localAreaOf(id)))].flatMap(set.hitsInArea),
       ...looks.flatMap((look) => look.messages),
       ...(stations.some(({ id }) => isTubeStation(id))

@@ -7,8 +7,6 @@ import { messageHits, roamingHits } from './stopHits.js';
 
 const REFRESH_SECONDS = 20;
 
-const isFromPolledFeed = ({ alert }) => alert.feed !== 'stationMessages';
-
 /** Holds the published alerts in memory, and lays a station's newest messages over them. */
 export function createAlertReader({ store, clock, feeds, log, stationMessages }) {
   const shelf = alertShelf(store);
@@ -33,16 +31,21 @@ export function createAlertReader({ store, clock, feeds, log, stationMessages })
     return held;
   }
 
-  /** One stop's `hits` and `checks`. `roaming` gives further hits, from its departures. */
+  /**
+   * One stop's `hits` and `checks`. `roaming` gives further hits, from its departures. At a station,
+   * the `messages` on its board take the place of the `outdated` ones that were published.
+   */
   async function lookAt({ stop, now, cachedOnly }) {
     const { status, set } = await current();
     const hasMessages = feeds.railBoards && !cachedOnly && isRailStation(stop.id);
     const seen = hasMessages ? await stationMessages.read(stop.id).catch(carryOn) : undefined;
     const published = set.hitsAt(stop.id);
     const messages = seen ? messageHits(set, seen.notices, now) : [];
+    const outdated = seen ? published.filter(({ alert }) => alert.feed === 'stationMessages') : [];
     const messagesCheckedAt = seen?.checkedAt;
     return {
-      hits: seen ? [...published.filter(isFromPolledFeed), ...messages] : published,
+      hits: seen ? [...published.filter((hit) => !outdated.includes(hit)), ...messages] : published,
+      outdated,
       messages,
       roaming: (rows) => roamingHits(set, stop, rows),
       checks: checksAt(stop, { feeds, status, now, messagesCheckedAt }),

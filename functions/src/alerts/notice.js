@@ -8,14 +8,15 @@ const MAX_TITLE_LENGTH = 240;
 const MAX_TEXT_LENGTH = 10_000;
 const MAX_LINKS = 6;
 const NAMED_SKIPS = 5;
+const MAX_ENTRIES = 10_000;
 
 export const idOf = (notice) => digestOf(notice.key);
 
-/** From a feed's own text. A period with a time that is not ISO 8601 is later dropped. */
-export const readPeriod = (from, to) => ({
-  from: parseInstant(from ?? ''),
-  to: to ? parseInstant(to) : undefined,
-});
+/** A period with a time that is not ISO 8601 is later dropped. TfL writes the year 1 for "none". */
+export function readPeriod(start, end) {
+  const to = end ? parseInstant(end) : undefined;
+  return { from: Math.max(parseInstant(start ?? ''), 0), to: to < 0 ? undefined : to };
+}
 
 /** Checks and bounds what a parser read. Throws, naming the cause, if it could not be shown. */
 export function makeNotice({ title, description = '', advice, links = [], periods, ...rest }) {
@@ -43,7 +44,7 @@ export function createNoticeList() {
   return {
     /** `read` gives a notice, a list of them, or nothing for an entry that is no alert. */
     add(key, read) {
-      entries++;
+      if (++entries > MAX_ENTRIES) throw new FeedError(`The file has over ${MAX_ENTRIES} entries`);
       try {
         notices.push(...[read() ?? []].flat());
       } catch (error) {
@@ -51,10 +52,10 @@ export function createNoticeList() {
       }
     },
 
-    /** A file with nothing but bad entries is refused, as it would read as an all-clear. */
+    /** A file whose only alerts are bad is refused, as it would read as an all-clear. */
     finish() {
-      if (entries > 0 && skipped.length === entries) {
-        throw new FeedError(`No entry could be read: ${describeSkips(skipped)}`);
+      if (skipped.length > 0 && notices.length === 0) {
+        throw new FeedError(`No alert could be read: ${describeSkips(skipped)}`);
       }
       return { notices, skipped };
     },

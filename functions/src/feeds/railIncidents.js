@@ -1,6 +1,9 @@
-import { createNoticeList, makeNotice, readPeriod } from '../alerts/notice.js';
-import { readHtml, webLink } from './htmlText.js';
+import { range } from 'd3-array';
+import { createNoticeList, makeNotice } from '../alerts/notice.js';
+import { dayToDate, londonDay, parseInstant } from '../time/london.js';
+import { readHtml } from './htmlText.js';
 import { codeAt, instantAt } from './siri.js';
+import { infoLinksOf, isTrueAt, periodsOf } from './siriSxFields.js';
 import { eachXmlRecord, elementsAt, textAt } from './xml.js';
 
 // Brands that the timetable files under their owner.
@@ -11,8 +14,6 @@ const OWNERS = new Map([
 ]);
 const NATIONAL_RAIL_ITSELF = 'ZN';
 const LOWEST_MAJOR_PRIORITY = 1;
-
-const isTrue = (element, name) => ['TRUE', '1'].includes(codeAt(element, name));
 
 /** An incident and the station messages about it link to the same page. */
 export const incidentPageOf = (links) =>
@@ -27,16 +28,25 @@ const operatorsOf = (incident) =>
     return { code: OWNERS.get(code) ?? code, name: textAt(operator, 'OperatorName') ?? code };
   });
 
+/** Real works have ends in the wrong month, before their start. Their day of the month is right. */
+function withPlausibleEnd({ from, to }) {
+  if (!(to <= from)) return { from, to };
+  const dayOfMonth = (day) => dayToDate(day).slice(-2);
+  const first = londonDay(from);
+  const last = range(first, first + 14).find(
+    (day) => dayOfMonth(day) === dayOfMonth(londonDay(to)),
+  );
+  return { from, to: parseInstant(dayToDate((last ?? first) + 1)) };
+}
+
 function readIncident(element, key) {
-  if (isTrue(element, 'ClearedIncident')) return undefined;
+  if (isTrueAt(element, 'ClearedIncident')) return undefined;
   if (!key) throw new Error('it has no IncidentNumber');
-  const planned = isTrue(element, 'Planned');
+  const planned = isTrueAt(element, 'Planned');
   const isMajor = Number(textAt(element, 'IncidentPriority')) <= LOWEST_MAJOR_PRIORITY;
   const headline = readHtml(textAt(element, 'Summary')).text;
   const description = readHtml(textAt(element, 'Description'));
-  const ownLinks = elementsAt(element, 'InfoLinks', 'InfoLink').flatMap((link) =>
-    webLink(textAt(link, 'Uri'), textAt(link, 'Label')),
-  );
+  const ownLinks = infoLinksOf(element);
   const routes = readHtml(textAt(element, 'Affects', 'RoutesAffected')).text;
 
   return makeNotice({
@@ -47,9 +57,7 @@ function readIncident(element, key) {
     description: description.text,
     links: [...ownLinks, ...description.links],
     page: incidentPageOf(ownLinks),
-    periods: elementsAt(element, 'ValidityPeriod').map((period) =>
-      readPeriod(textAt(period, 'StartTime'), textAt(period, 'EndTime')),
-    ),
+    periods: periodsOf(element).map(withPlausibleEnd),
     updatedAt:
       instantAt(element, 'ChangeHistory', 'LastChangedDate') ?? instantAt(element, 'CreationTime'),
     scopes: [{ kind: 'railway', operators: operatorsOf(element), headline, routes, planned }],

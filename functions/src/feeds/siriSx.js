@@ -1,10 +1,11 @@
-import { createNoticeList, makeNotice, readPeriod } from '../alerts/notice.js';
+import { createNoticeList, makeNotice } from '../alerts/notice.js';
 import { worseOf } from '../alerts/severity.js';
 import { FeedError } from './download.js';
-import { readHtml, webLink } from './htmlText.js';
+import { readHtml } from './htmlText.js';
 import { codeAt, eachSiriRecord, instantAt } from './siri.js';
 import { describeAuthor } from './siriSxAreas.js';
 import { saysStopIsClosed } from './siriSxClosures.js';
+import { infoLinksOf, isTrueAt, periodsOf } from './siriSxFields.js';
 import { readScopes } from './siriSxScopes.js';
 import { elementsAt, textAt } from './xml.js';
 
@@ -26,7 +27,7 @@ function readConsequence(element) {
   return {
     advice,
     severity: severityOf(element),
-    isBlocking: ['TRUE', '1'].includes(codeAt(element, 'Blocking', 'JourneyPlanner')),
+    isBlocking: isTrueAt(element, 'Blocking', 'JourneyPlanner'),
     scopes: elementsAt(element, 'Affects').flatMap(readScopes),
   };
 }
@@ -71,15 +72,11 @@ function readSituation(element, { key, author }) {
     description: description.text,
     advice: [...advice].filter((text) => !description.text.includes(text)).join('\n\n'),
     links: [
-      ...elementsAt(element, 'InfoLinks', 'InfoLink').flatMap((link) =>
-        webLink(textAt(link, 'Uri'), textAt(link, 'Label')),
-      ),
+      ...infoLinksOf(element),
       ...description.links,
       ...consequences.flatMap((consequence) => consequence.advice.links),
     ],
-    periods: elementsAt(element, 'ValidityPeriod').map((period) =>
-      readPeriod(textAt(period, 'StartTime'), textAt(period, 'EndTime')),
-    ),
+    periods: periodsOf(element),
     announceFrom: instantAt(element, 'PublicationWindow', 'StartTime'),
     updatedAt: instantAt(element, 'VersionedAtTime') ?? instantAt(element, 'CreationTime'),
   });

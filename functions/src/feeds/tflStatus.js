@@ -79,6 +79,7 @@ function readEvent(line, statuses, now) {
   const { id, name, modeName } = line;
 
   return makeNotice({
+    entry: id,
     // TfL restarts the period of live trouble at each update.
     subject: `line:${id}:${isLiveTrouble ? 'live' : periods[0]?.from}`,
     gist: reason.text || undefined,
@@ -98,9 +99,13 @@ function readEvent(line, statuses, now) {
 }
 
 function readLine(line, now) {
-  if (!line.id || !line.name || !line.lineStatuses) throw new Error('it is not a line status');
+  if (typeof line.name !== 'string' || !line.id || !line.lineStatuses) {
+    throw new Error('it is not a line status');
+  }
   if (!MODES.has(line.modeName)) return [];
-  const troubles = line.lineStatuses.filter((status) => !NO_ALERT.includes(status.statusSeverity));
+  const troubles = line.lineStatuses
+    .map((status) => ({ ...status, statusSeverity: Number(status.statusSeverity) }))
+    .filter((status) => !NO_ALERT.includes(status.statusSeverity));
   const reasonOf = (status) => oneLine(status.reason ?? '');
   return [...new Set(troubles.map(reasonOf))].map((reason) =>
     readEvent(

@@ -4,46 +4,47 @@ import { headlineOf, readTflList, readTflText, TFL } from './tflStatus.js';
 // On a sign this heading has a line to itself, and so no full stop.
 const CLOSED_HEADING = /^Bus Stop Closed\.? ?(?=[A-Z]|$)/;
 
-/** A diversion or a line's closure is posted at each of its stops, and reads as one alert. */
-function titleOf({ type, commonName }, text) {
+/** A diversion is posted at each stop that it misses. With one title, those merge into one alert. */
+function closureTitle(text, stopName, isStation) {
   const detail = text.replace(CLOSED_HEADING, '');
-  if (type !== 'Closure') return headlineOf(text) || `${commonName}: ${type}`;
-  if (/\bdiversion\b/i.test(detail)) return `Stop closed: ${headlineOf(detail)}`;
-  return `${/station$/i.test(commonName) && detail === text ? 'Closed' : 'Stop closed'}: ${commonName}`;
+  const subject = /\bdiversion\b/i.test(detail) ? headlineOf(detail) : stopName;
+  return [isStation ? 'Closed' : 'Stop closed', subject].filter(Boolean).join(': ');
+}
+
+/** A bus stop's "station" is the group of poles on both sides of the road, so its own code counts. */
+function stopIdOf({ atcoCode, stationAtcoCode }) {
+  const isAtStation = /^9\d\dG/i.test(stationAtcoCode) && !/^[0-8]/.test(atcoCode);
+  const id = (isAtStation ? stationAtcoCode : atcoCode)?.trim().toUpperCase();
+  if (!id) throw new Error('it has no atcoCode');
+  return id;
 }
 
 function readStopNotice(entry, now) {
-  const { atcoCode, stationAtcoCode, type, fromDate, toDate } = entry;
-  // A bus stop's "station" is the group of poles on both sides of the road.
-  const id = (
-    /^9\d\dG/i.test(stationAtcoCode) && !/^[0-8]/.test(atcoCode) ? stationAtcoCode : atcoCode
-  )?.toUpperCase();
-  if (!id) throw new Error('it has no atcoCode');
-  const { text, links } = readTflText(entry.description);
-  const closed = type === 'Closure';
-  const isPartClosure = type === 'Part Closure';
-  const period = fromDate ? readPeriod(fromDate, toDate) : { from: now };
+  const id = stopIdOf(entry);
   const isStation = id.startsWith('9');
+  const { text, links } = readTflText(entry.description);
+  const type = String(entry.type).toLowerCase().replace(/\W/g, '');
+  const closed = type === 'closure';
+  const period = entry.fromDate ? readPeriod(entry.fromDate, entry.toDate) : { from: now };
 
   return makeNotice({
+    entry: entry.atcoCode,
     subject: `stop:${id}:${type}`,
-    gist: isPartClosure ? text : undefined,
+    // A part closure repeats its line's status word for word.
+    gist: type === 'partclosure' ? text : undefined,
     source: TFL,
-    severity: closed || isPartClosure ? 'warning' : 'info',
-    title: titleOf({ commonName: id, ...entry }, text),
+    severity: closed || type === 'partclosure' ? 'warning' : 'info',
+    title: closed
+      ? closureTitle(text, entry.commonName, isStation)
+      : headlineOf(text) || entry.type,
     description: text.replace(CLOSED_HEADING, 'Bus Stop Closed. ').trim(),
     links,
     periods: [period],
-    undated: !fromDate,
+    undated: !entry.fromDate,
     updatedAt: period.from,
+    // At an open station it is about a lift or one line, and leaves the other trains alone.
     scopes: [
-      {
-        kind: 'posted',
-        stop: { id },
-        closed,
-        // At a station it is about a lift or one line, and leaves the other trains alone.
-        wording: isStation && !closed ? text : undefined,
-      },
+      { kind: 'posted', stop: { id }, closed, wording: isStation && !closed ? text : undefined },
     ],
   });
 }

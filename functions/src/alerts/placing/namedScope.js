@@ -4,6 +4,12 @@ import { badgeOf, idsOf, stopIdsOf } from './reach.js';
 
 const ROAD_MODES = ['bus', 'coach'];
 
+/** The feed has `x1` and `blueline` for what a rider knows as X1 and Blue line. */
+const asWritten = (name) =>
+  /\d/.test(name)
+    ? name.toUpperCase()
+    : name[0].toUpperCase() + name.slice(1).replace(/(?<=[a-z]{2})line$/, ' line');
+
 /** One operator may run a line 7 in two towns: prefer the one at the stops, then the author's. */
 function routesOfLine({ name, operatorCodes }, { atlas, stopIds, areas }) {
   const isAtStops = (route) => route.stopIds.some((id) => stopIds.has(id));
@@ -25,10 +31,7 @@ function lineServices({ lines, mode }, where) {
     routes,
     // At a stop that the author named, a line's name is enough to find its rows.
     services: { routeIds: idsOf(routes), lineKeys: unjoined.map(lineKey) },
-    lines: [
-      ...routes.map(badgeOf),
-      ...unjoined.map((name) => ({ name: /\d/.test(name) ? name.toUpperCase() : name, mode })),
-    ],
+    lines: [...routes.map(badgeOf), ...unjoined.map((name) => ({ name: asWritten(name), mode }))],
   };
 }
 

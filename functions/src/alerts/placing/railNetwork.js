@@ -4,7 +4,8 @@ import { isRailStation } from '../stopAreas.js';
 
 // Lengths are summed between calls, so a stopping train on the same track measures a little more.
 const SAME_TRACK = 1.15;
-const SAME_CORRIDOR = 1.5;
+const SAME_CORRIDOR = 1.3;
+const LONGEST_DETOUR = 1.5;
 
 /** Where each operator's trains run. A run is `{ routeId, stopIds }`; no operators means any. */
 export function createRailNetwork(atlas) {
@@ -39,32 +40,33 @@ export function createRailNetwork(atlas) {
     return runs.filter((_run, index) => lengths[index] <= longest);
   }
 
-  /** For two stations that no one train links. */
-  function runsWithChange(from, to, operators) {
+  /** For two stations that no one train links: the change that is least out of the way. */
+  function bestChange(from, to, operators) {
     const [near, far] = [from, to].map(
       (id) => new Set(callsAt(id, operators).flatMap(({ run }) => run.stopIds)),
     );
-    const directness = (id) => lengthOf([from, id, to]);
-    const change = least(
-      [...near].filter((id) => far.has(id)),
-      directness,
+    const longest = lengthOf([from, to]) * LONGEST_DETOUR;
+    const lengthBy = (id) => lengthOf([from, id, to]);
+    return least(
+      [...near].filter((id) => far.has(id) && lengthBy(id) <= longest),
+      lengthBy,
     );
-    if (!change || directness(change) > lengthOf([from, to]) * SAME_CORRIDOR) return [];
+  }
+
+  /** Leaves out the odd train that links the two by a long way round. */
+  function runsLinking({ from, to, via }, operators) {
+    const direct = runsBetween(from, to, operators);
+    const routed = direct.filter(({ stopIds }) => via.some((id) => stopIds.includes(id)));
+    if (direct.length > 0) return mostDirect(routed.length > 0 ? routed : direct, SAME_CORRIDOR);
+    const change = via[0] ?? bestChange(from, to, operators);
     return [from, to].flatMap((end) =>
       mostDirect(runsBetween(end, change, operators), SAME_CORRIDOR),
     );
   }
 
-  function runsLinking({ from, to, via }, operators) {
-    const direct = runsBetween(from, to, operators);
-    const routed = direct.filter(({ stopIds }) => via.some((id) => stopIds.includes(id)));
-    if (routed.length > 0) return routed;
-    return direct.length > 0 ? direct : runsWithChange(from, to, operators);
-  }
-
   /** Every station on the track between two, those that the linking trains run through included. */
   function stretch(ends, operators) {
-    const runs = mostDirect(runsLinking(ends, operators), SAME_CORRIDOR);
+    const runs = runsLinking(ends, operators);
     const hops = new Map(runs.flatMap(({ stopIds }) => pairs(stopIds, (a, b) => [a + b, [a, b]])));
     const filled = [...hops.values()].flatMap(([a, b]) =>
       mostDirect(runsBetween(a, b, operators), SAME_TRACK),

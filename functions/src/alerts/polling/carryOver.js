@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { group } from 'd3-array';
 import { MINUTE } from '../../time/london.js';
 import { periodAt } from '../periods.js';
 import { digestOf } from '../wording.js';
@@ -15,6 +16,7 @@ const contentOf = ({ severity, title, description, advice, periods, scopes }) =>
  */
 function inheritKeys(notices, earlier, now) {
   const free = new Set(earlier.filter((old) => old.subject && periodAt(old, now - RELAPSE)));
+  const bySubject = group(free, ({ subject }) => subject);
   const keys = new Map();
   const likenesses = [
     (a, b) => a.description === b.description && isDeepStrictEqual(a.periods, b.periods),
@@ -23,7 +25,9 @@ function inheritKeys(notices, earlier, now) {
   ];
   for (const isAlike of likenesses) {
     for (const notice of notices.filter((fresh) => fresh.subject && !keys.has(fresh))) {
-      const match = [...free].find((old) => old.subject === notice.subject && isAlike(old, notice));
+      const match = bySubject
+        .get(notice.subject)
+        ?.find((old) => free.has(old) && isAlike(old, notice));
       if (free.delete(match)) keys.set(notice, match.key);
     }
   }
@@ -38,7 +42,7 @@ function inheritKeys(notices, earlier, now) {
 /** Adds `firstSeen` and `changedAt` by our clock. Authors do not always date their edits. */
 export function withHistory(fresh, old, now) {
   const notice = fresh.undated && old?.undated ? { ...fresh, periods: old.periods } : fresh;
-  const stamp = Math.min(notice.updatedAt || now, now);
+  const stamp = notice.updatedAt > 0 ? Math.min(notice.updatedAt, now) : now;
   if (!old) return { ...notice, firstSeen: now, changedAt: now, updatedAt: stamp };
   const { firstSeen, changedAt, updatedAt } = old;
   if (contentOf(notice) === contentOf(old)) return { ...notice, firstSeen, changedAt, updatedAt };
@@ -52,14 +56,15 @@ export function carryOver({ notices, skipped }, previous, now) {
     ...standing,
     ...(previous?.gone ?? []).filter((old) => old.goneAt > now - RELAPSE),
   ];
+  const byKey = group(earlier, ({ key }) => key);
   const sameAs = (notice) => {
-    const namesakes = earlier.filter((old) => old.key === notice.key);
+    const namesakes = byKey.get(notice.key) ?? [];
     return namesakes.find((old) => contentOf(old) === contentOf(notice)) ?? namesakes[0];
   };
   const current = [
     ...inheritKeys(notices, earlier, now).map((notice) => withHistory(notice, sameAs(notice), now)),
     // A bad edit is no withdrawal.
-    ...standing.filter((old) => skipped.some(({ key }) => key === old.key)),
+    ...standing.filter((old) => skipped.some(({ key }) => key === (old.entry ?? old.key))),
   ];
   const keys = new Set(current.map(({ key }) => key));
   const gone = earlier.filter((old) => old.subject && !keys.has(old.key));
