@@ -1,5 +1,5 @@
 const LAND = '#EDF1E9';
-const BUILT_UP = '#F1F0EC';
+const BUILT_UP = '#EFEEEA';
 const GREEN = '#D3E8CD';
 const WATER = '#B9D9EC';
 
@@ -60,9 +60,9 @@ const layers = [
   stroke('railway-sleepers', 'railway', '#FFFFFF', 1.4, { 'line-dasharray': [5, 5] }),
   label('side-street', '#7A8494', [14.6], { ...ALONG_LINE, 'text-size': 10 }),
   label('river', '#4B7FA0', [12], { ...ALONG_LINE, 'text-letter-spacing': 0.08 }),
-  label('landmark', '#557A52', [13], { 'text-max-width': 6 }),
-  label('main-street', '#5E6C84', [12.8], ALONG_LINE),
-  label('district', '#6B778C', [9, 13.2], {
+  label('landmark', '#557A52', [12.6], { 'text-max-width': 6 }),
+  label('main-street', '#5E6C84', [12.6], ALONG_LINE),
+  label('district', '#6B778C', [9, 12.6], {
     'text-size': 12,
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.12,

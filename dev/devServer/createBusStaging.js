@@ -1,4 +1,4 @@
-// A bus is staged by choosing a run that will do what is wanted and skipping ahead to the moment,
+// A bus is staged by choosing a run that does nearly what is wanted and skipping to the moment,
 // so the tracker sees nothing that a real bus could not have done.
 import { notFound } from '../../functions/src/middleware/refusals.js';
 import { passTime, SETTLE_SECONDS } from './passTime.js';
@@ -10,6 +10,19 @@ const APPROACH_SECONDS = 60;
 const APPROACH_SHARE = 0.3;
 const REPORT_DELAY_SECONDS = 8;
 const CLEAR_OF_STOP_SECONDS = 45;
+
+/** A run's calls, at the pace that takes it from where it is `now` to its stop just when `due`. */
+function retimed({ run, arrives }, now, due) {
+  const pace = (due - now) / (arrives - now);
+  const retime = (time) =>
+    Math.round(time <= arrives ? now + (time - now) * pace : time + due - arrives);
+  const calls = run.calls.map((call) => ({
+    ...call,
+    arrives: retime(call.arrives),
+    leaves: retime(call.leaves),
+  }));
+  return { calls, signsOff: retime(run.signsOff) };
+}
 
 export function createBusStaging({
   backend: { timetables, boards },
@@ -92,12 +105,13 @@ export function createBusStaging({
       for (;;) {
         const row = await liveRow(wanted.stopId, call);
         const spare = row.expectedTime - clock.now() - dueIn;
-        if (spare <= SETTLE_SECONDS) {
-          // With no further poll, the prediction stays as it is.
-          clock.advance(Math.max(spare, 0));
+        if (spare <= 0) {
+          fleet.change(call.run.key, retimed(call, clock.now(), row.expectedTime));
           return row;
         }
-        await passTime(jobs, Math.ceil(spare / 3));
+        // The last few seconds pass with no poll, which could make the prediction overshoot.
+        if (spare <= SETTLE_SECONDS) clock.advance(spare);
+        else await passTime(jobs, Math.ceil(spare / 3));
       }
     },
 

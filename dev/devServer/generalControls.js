@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { DAY } from '../../functions/src/time/london.js';
+import { DAY, MINUTE } from '../../functions/src/time/london.js';
 import { SERVER_STATES } from './createFaults.js';
 import { passTime } from './passTime.js';
 
-const SLOWEST_POLL_SECONDS = 300;
+const LONGEST_BACK_OFF = 5 * MINUTE;
 
 export const control = (fields, run) => ({ input: z.object(fields), run });
 
@@ -35,12 +35,14 @@ export function generalControls({ clock, faults, jobs, town }) {
       faults.server = state;
     }),
 
-    /** Mends everything, and waits until the slowest feed has been read again. */
+    /** Mends everything, and skips to when the feeds have been read again. */
     reset: control({}, async () => {
-      const feedsChanged = [faults.stoppedFeeds.size > 0, town?.reset()].some(Boolean);
+      const wasStopped = faults.stoppedFeeds.size > 0;
+      const wasStaged = town?.reset();
       faults.stoppedFeeds.clear();
       faults.server = 'working';
-      if (feedsChanged) await passTime(jobs, SLOWEST_POLL_SECONDS);
+      if (wasStopped) await jobs.pollAfter(LONGEST_BACK_OFF);
+      if (wasStaged) await jobs.pollAfter(MINUTE);
     }),
   };
 }
