@@ -1,0 +1,232 @@
+// The rules of guidance. Times are epoch milliseconds on the server's clock.
+//
+// A situation is { itinerary, session, trips, position, now }: `trips` holds the latest known Trip
+// of a ride by its id, and `position` is the rider's last fix, with the time it was `seenAt`.
+import { metresBetween } from '../../components/map/geometry';
+import { MINUTE_MS, toMs } from '../../format/time';
+import { isRide, isWalk } from '../planner/legs';
+import { ARRIVAL_METRES, isAt, isPrecise, passesTwice, progressOn } from './legGeometry';
+import { followedTripId, rideStatus } from './rideStatus';
+
+const OFF_WALK_MS = 30_000;
+// Being this far along the vehicle's line, once it is due away, shows that the rider is on it.
+const ABOARD_METRES = 150;
+// Before then it takes more: the rider may have caught an earlier one, or may just be strolling.
+const EARLY_ABOARD_METRES = 800;
+const MISSED_AFTER_MS = 90_000;
+const OVERDUE_MS = MINUTE_MS;
+const RESUMABLE_MS = 180 * MINUTE_MS;
+const REMINDER_DRIFT_MS = 20_000;
+// A notification this close to its time may show before it can be cancelled.
+const REMINDER_RACE_MS = 2000;
+
+// A walk has one step. A ride has two: waiting for it, and being on it.
+const FIRST_STEP = 0;
+export const RIDING_STEP = 1;
+
+export const startSession = (itinerary, now, step = FIRST_STEP) => ({
+  itineraryId: itinerary.id,
+  currentLegIndex: 0,
+  currentStep: step,
+  state: 'active',
+  startedAt: new Date(now).toISOString(),
+});
+
+export const isLongOver = (itinerary, now) => now > toMs(itinerary.arriveAt) + RESUMABLE_MS;
+
+// What the rider is doing: `kind` is walk, wait or ride, and `ride` is the present or next one.
+export function currentStep({ itinerary, session, trips, now }) {
+  const legsLeft = itinerary.legs.slice(session.currentLegIndex);
+  const [leg] = legsLeft;
+  const ride = legsLeft.find(isRide);
+  return {
+    kind: isWalk(leg) ? 'walk' : session.currentStep === FIRST_STEP ? 'wait' : 'ride',
+    leg,
+    ride,
+    status: ride && rideStatus(ride, trips[followedTripId(ride)], now),
+  };
+}
+
+// The session after "Next".
+export function nextSession({ itinerary, session }) {
+  const { currentLegIndex } = session;
+  if (isRide(itinerary.legs[currentLegIndex]) && session.currentStep === FIRST_STEP) {
+    return { ...session, currentStep: RIDING_STEP };
+  }
+  if (currentLegIndex === itinerary.legs.length - 1) return { ...session, state: 'completed' };
+  return { ...session, currentLegIndex: currentLegIndex + 1, currentStep: FIRST_STEP };
+}
+
+export function stepCounts({ itinerary: { legs }, session }) {
+  const stepsIn = (some) => some.length + some.filter(isRide).length;
+  const done = stepsIn(legs.slice(0, session.currentLegIndex)) + session.currentStep;
+  return { number: done + 1, total: stepsIn(legs) };
+}
+
+// The planned arrival, moved by what is known of the last ride.
+export function expectedArrival({ itinerary, trips, now }) {
+  const last = itinerary.legs.findLast(isRide);
+  const delay =
+    last && rideStatus(last, trips[followedTripId(last)], now).arrivesAt - toMs(last.endTime);
+  return Math.max(now, toMs(itinerary.arriveAt) + (delay ?? 0));
+}
+
+// Metres to the step's next point, or null if the rider is there or cannot be placed.
+export function metresToGo(situation) {
+  const { position } = situation;
+  const { kind, leg } = currentStep(situation);
+  if (!isPrecise(position)) return null;
+  if (kind === 'wait') return isAt(position, leg.from) ? null : metresBetween(position, leg.from);
+  const direct = metresBetween(position, leg.to);
+  if (kind === 'ride') return progressOn(leg, position)?.left ?? direct;
+  // With the same allowance for streets as the walk's stated length.
+  return direct * (leg.distance / metresBetween(leg.from, leg.to)) || direct;
+}
+
+function isAboard({ ride, status }, { position, now }) {
+  const isDueAway = status.hasLeft || now >= status.leavesAt;
+  return isDueAway && progressOn(ride, position)?.along > ABOARD_METRES;
+}
+
+// Underground, the last fix stays at the station's door.
+const cannotLocate = (ride, position) =>
+  !isPrecise(position) || ride.mode === 'subway' || ride.mode === 'metro';
+
+// Where a ride comes the same way twice, a position counts only once the vehicle is nearly there.
+function progressAboard({ ride, status }, { position, now }) {
+  const progress = progressOn(ride, position);
+  const isNearlyThere = status.isLive ? status.stopsLeft <= 2 : now >= status.stopBeforeAt;
+  return progress && (isNearlyThere || !passesTwice(ride, position, progress.along))
+    ? progress
+    : null;
+}
+
+// The stops left on board, by the vehicle or the rider. One who is well ahead caught an earlier one.
+export function stopsToRide(situation) {
+  const step = currentStep(situation);
+  const { kind, ride, status } = step;
+  if (kind !== 'ride') return {};
+  const along = progressAboard(step, situation)?.along;
+  const byRider =
+    ride.stopCount - status.stopMetres.filter((metres) => metres <= along + ARRIVAL_METRES).length;
+  return {
+    count: Math.max(1, Math.min(status.stopsLeft, byRider)),
+    isOnEarlierVehicle: status.isLive && byRider < status.stopsLeft - 3,
+  };
+}
+
+// Whether the present step is done, so that guidance moves on by itself.
+export function isStepDone(situation) {
+  const { position, now } = situation;
+  const step = currentStep(situation);
+  const { kind, leg, ride, status } = step;
+  if (kind === 'walk') {
+    // A phone that was locked never saw the stop.
+    const hasSkippedAhead = ride && isAboard(step, situation) && !progressOn(leg, position);
+    return isAt(position, leg.to) || Boolean(hasSkippedAhead);
+  }
+
+  const isPastByTimetable = (time) => !status.isLive && !status.isLost && now > time + OVERDUE_MS;
+  if (kind === 'wait') {
+    const isPresumedGone = isPastByTimetable(status.leavesAt) && cannotLocate(ride, position);
+    const isUnderWay =
+      isAboard(step, situation) || progressOn(ride, position)?.along > EARLY_ABOARD_METRES;
+    return !status.cannotBoard && (status.hasLeft || isPresumedGone || isUnderWay);
+  }
+  if (isAt(position, leg.to))
+    return Boolean(progressAboard(step, situation)) || !progressOn(ride, position);
+  const isOnRoute =
+    !cannotLocate(ride, position) && progressOn(ride, position)?.left > ABOARD_METRES;
+  return !isOnRoute && (status.hasArrived || isPastByTimetable(status.arrivesAt));
+}
+
+export function isOffWalk(situation) {
+  const { kind, leg } = currentStep(situation);
+  return kind === 'walk' && isPrecise(situation.position) && !progressOn(leg, situation.position);
+}
+
+function isLeftBehind({ ride, status }, { position }) {
+  return status.hasLeft && isAt(position, ride.from) && !cannotLocate(ride, position);
+}
+
+// Why a new plan is worth offering: 'strayed', 'missed' or null.
+export function replanReason(situation, offWalkSince) {
+  const { now } = situation;
+  if (offWalkSince !== null && now - offWalkSince >= OFF_WALK_MS) return 'strayed';
+  const step = currentStep(situation);
+  if (!step.status?.hasLeft) return null;
+  const isLongGone = now > step.status.leavesAt + MISSED_AFTER_MS;
+  return step.kind === 'walk' || (isLongGone && isLeftBehind(step, situation)) ? 'missed' : null;
+}
+
+// The first ride still ahead that will no longer take the rider where the plan says.
+export function cancelledRide({ itinerary, session, trips, now }) {
+  return itinerary.legs.slice(session.currentLegIndex).find((leg, ahead) => {
+    if (isWalk(leg)) return false;
+    const status = rideStatus(leg, trips[followedTripId(leg)], now);
+    const isBoarded = ahead === 0 && session.currentStep === RIDING_STEP;
+    return status.cannotAlight || (status.cannotBoard && !isBoarded);
+  });
+}
+
+// Where a new plan starts. A rider on a sound vehicle stays on it, as the ride to `keep`.
+export function replanStart(situation) {
+  const { position } = situation;
+  const step = currentStep(situation);
+  const { kind, leg, status } = step;
+  if (kind === 'ride' && !status.cannotAlight && !isLeftBehind(step, situation)) {
+    const from = { ...leg.to, name: leg.toName, stopId: leg.toStopId };
+    return { from, after: status.arrivesAt + 2 * MINUTE_MS, keep: leg };
+  }
+  return position
+    ? { position }
+    : { from: { ...leg.from, name: leg.fromName, stopId: leg.fromStopId } };
+}
+
+function reminderTime(step, situation) {
+  const { kind, ride, status } = step;
+  const { position, now } = situation;
+  const rideMs = toMs(ride.stopBefore.scheduledTime) - toMs(ride.scheduledStartTime);
+  const expected = { at: status.stopBeforeAt, isGuess: !status.isPredicted };
+  // It is set while waiting, since many riders pocket the phone before they get on.
+  if (kind === 'wait') {
+    return {
+      ...expected,
+      at: Math.max(expected.at, now + OVERDUE_MS + (status.isPredicted ? 0 : rideMs)),
+    };
+  }
+
+  const progress = progressAboard(step, situation);
+  const hasReached =
+    progress && (isAt(position, ride.stopBefore) || progress.along >= ride.stopBefore.along);
+  if (status.stopsLeft <= 1 || hasReached) return { at: now };
+  // A tracked vehicle that is still stops away is held up, whatever the clock says.
+  if (status.isLive && status.stopsLeft > 2) return { at: Math.max(expected.at, now + OVERDUE_MS) };
+  if (status.isLive || !progress) return expected;
+  // With no prediction, the rider's own progress shows how late the vehicle is.
+  const msLeft = rideMs * (1 - progress.along / ride.stopBefore.along);
+  return { at: Math.max(expected.at, position.seenAt + msLeft + OVERDUE_MS) };
+}
+
+// The reminder that the present step calls for, as `{ ride, at, isGuess }`, or null for none.
+export function wantedReminder(situation) {
+  const step = currentStep(situation);
+  const { kind, ride, status } = step;
+  if (kind === 'walk' || status.cannotAlight || (kind === 'wait' && status.cannotBoard))
+    return null;
+  return { ride: `${ride.tripId}/${ride.toSeq}`, ...reminderTime(step, situation) };
+}
+
+export const isShown = (reminder, now) =>
+  reminder !== null && reminder.at <= now + REMINDER_RACE_MS;
+
+// Turns the reminder last sent or scheduled into the wanted one: 'keep', 'cancel', 'send' or 'schedule'.
+export function reminderAction(reminder, wanted, now) {
+  if (!wanted) return reminder ? 'cancel' : 'keep';
+  const isSameRide = reminder?.ride === wanted.ride;
+  // When a late vehicle's signal is lost, its last prediction is better than its timetable.
+  if (isSameRide && (isShown(reminder, now) || (wanted.isGuess && wanted.at < reminder.at)))
+    return 'keep';
+  if (isShown(wanted, now)) return 'send';
+  return isSameRide && Math.abs(wanted.at - reminder.at) < REMINDER_DRIFT_MS ? 'keep' : 'schedule';
+}

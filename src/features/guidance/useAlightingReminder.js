@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { currentStep, isShown, reminderAction, wantedReminder } from './guidanceModel';
+import { selectActiveItinerary, useGuidanceStore } from './guidanceStore';
+import { GET_OFF_NEXT } from './stepWords';
+
+const remember = (reminder) => useGuidanceStore.setState({ reminder });
+
+function createScheduler({ push, clock, serverClock }) {
+  // The phone forgets scheduled notifications when the app is force-stopped.
+  let isRenewed = false;
+  let queue = Promise.resolve();
+
+  async function apply(wanted, stopName) {
+    const { reminder } = useGuidanceStore.getState();
+    const now = serverClock.now();
+    const isPending = reminder && !isShown(reminder, now);
+    const action = reminderAction(reminder, wanted, now);
+    if (action === 'keep' && (isRenewed || !isPending)) return;
+    isRenewed = true;
+
+    if (isPending) await push.cancelLocal(reminder.id);
+    if (action === 'cancel') return remember(null);
+    const at = { send: now, schedule: wanted.at, keep: reminder?.at }[action];
+    // The phone's own clock times a notification, and it may differ from the server's.
+    const when = action === 'send' ? null : new Date(clock.now() + at - now);
+    const id = await push.scheduleLocal(GET_OFF_NEXT, `Your stop is ${stopName}.`, when);
+    return remember({ ride: wanted.ride, at, id });
+  }
+
+  // One at a time, or two could each schedule a reminder. After a failure, the next tick tries again.
+  return (wanted, stopName) => {
+    queue = queue.then(() => apply(wanted, stopName)).catch(() => {});
+  };
+}
+
+// Keeps one notification in step with the ride. While `isPaused`, it is left as it is.
+export function useAlightingReminder(situation, isPaused) {
+  const services = useServices();
+  const [schedule] = useState(() => createScheduler(services));
+  const [isAllowed, setAllowed] = useState(true);
+  const reminder = useGuidanceStore((state) => state.reminder);
+  const wanted = wantedReminder(situation);
+  const { ride } = currentStep(situation);
+  const hasRide = Boolean(ride);
+
+  useEffect(() => {
+    if (hasRide) services.push.requestPermission().then(setAllowed, () => setAllowed(false));
+  }, [services, hasRide]);
+
+  useEffect(() => {
+    if (!isPaused) schedule(wanted, ride?.toName);
+  });
+
+  // It outlives the app being closed, but not the journey.
+  useEffect(
+    () => () => {
+      if (!selectActiveItinerary(useGuidanceStore.getState())) schedule(null);
+    },
+    [schedule],
+  );
+
+  const isDue =
+    Boolean(wanted) && reminder?.ride === wanted.ride && isShown(reminder, situation.now);
+  return { isDue, isBlocked: hasRide && !isAllowed };
+}

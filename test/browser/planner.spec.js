@@ -1,0 +1,130 @@
+import { expect, test } from './support/index.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const instruction = (page, name) => page.getByRole('heading', { name });
+
+async function planTo(page, name) {
+  await button(page, /^To:/).click();
+  await page.getByLabel('Search stops and places').fill(name);
+  await button(page, new RegExp(`^${name},`))
+    .first()
+    .click();
+  const answer = page.waitForResponse(
+    (response) => response.request().method() === 'POST' && response.url().endsWith('/plan'),
+  );
+  await button(page, 'Plan journey').click();
+  return (await (await answer).json()).itineraries;
+}
+
+/** Starts guidance along a direct, tracked bus ride, and walks the rider to its stop. */
+async function waitForBus({ app, page, town }) {
+  const bus = await town.stageBus({ dueIn: 420, line: '1' });
+  const { trip } = await town.get(`/trips/${bus.tripId}`);
+  await app.open('/plan');
+  const itineraries = await planTo(page, trip.stopTimes.at(-2).name);
+  const chosen = itineraries.findIndex(
+    ({ legs }) =>
+      legs.length > 1 && legs.every((leg) => leg.mode === 'walk' || leg.tripId === bus.tripId),
+  );
+  await page.getByTestId('itinerary').nth(chosen).click();
+  await button(page, 'Start guidance').click();
+  await expect(instruction(page, /^Walk \d+ m to /)).toBeVisible();
+
+  const ride = itineraries[chosen].legs.find((leg) => leg.tripId);
+  await app.moveTo(ride.from);
+  await expect(instruction(page, `Take the 1 bus towards ${ride.headsign}`)).toBeVisible();
+  return ride;
+}
+
+test('check 8: planner results', async ({ app, page }) => {
+  await app.open('/plan');
+  await expect(button(page, 'From: Current location')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Leave now' })).toBeChecked();
+  const { length } = await planTo(page, 'Eastwell Parkway');
+
+  const cards = page.getByTestId('itinerary');
+  await expect(cards).toHaveCount(length);
+  expect([1, 2, 3, 4, 5]).toContain(length);
+  for (const card of await cards.all()) {
+    await expect(card.getByText(/^\d+ min$/)).toBeVisible();
+    await expect(card.getByTestId('mode-chips').locator('svg').first()).toBeVisible();
+  }
+  await app.expectAccessible();
+
+  await cards.first().click();
+  await expect(page.getByText(/^\d+ stops? · /).first()).toBeVisible();
+  await expect(page.getByLabel('Map of the journey')).toBeVisible();
+  await expect(button(page, 'Start guidance')).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('check 9: alighting reminder', async ({ app, page, town }) => {
+  const ride = await waitForBus({ app, page, town });
+  await town.passStop({ tripId: ride.tripId, seq: ride.fromSeq });
+  const riding = instruction(page, new RegExp(`^Ride \\d+ stops?, get off at ${ride.toName}`));
+  await expect(riding).toBeVisible();
+  await expect(page.getByText(/Sample advert/)).toBeHidden();
+
+  await page.reload();
+  await expect(riding).toBeVisible();
+  await town.reachStop({ tripId: ride.tripId, seq: ride.toSeq - 3 });
+  await expect(instruction(page, /^Ride [34] stops/)).toBeVisible();
+  await expect(app.notifications).toHaveCount(0);
+  await app.expectAccessible();
+
+  await town.reachStop({ tripId: ride.tripId, seq: ride.toSeq - 1 });
+  await expect(app.notifications).toContainText(['Get off at the next stop']);
+  await expect(app.notifications).toContainText([ride.toName]);
+  await app.moveTo(ride.stopBefore);
+  await town.wait(20);
+  await expect(app.notifications).toHaveCount(1);
+});
+
+test('check 10: planning is disabled offline', async ({ app, page, context }) => {
+  await app.open('/plan');
+  await expect(button(page, 'Plan journey')).toBeEnabled();
+  await context.setOffline(true);
+  await expect(
+    page.getByText("Offline – you can't plan a journey until you're connected"),
+  ).toBeVisible();
+  await expect(button(page, 'Plan journey')).toBeDisabled();
+  await app.expectAccessible();
+
+  await context.setOffline(false);
+  await expect(button(page, 'Plan journey')).toBeEnabled();
+});
+
+test('a cancelled bus brings a banner and a new plan, and End closes guidance', async ({
+  app,
+  page,
+  town,
+}) => {
+  await town.cancelBus(await waitForBus({ app, page, town }));
+  await town.wait(20);
+  await expect(page.getByText(/^The \d\d:\d\d bus to .* is cancelled$/)).toBeVisible();
+  await expect(page.getByText('Here is your new plan.')).toBeVisible();
+  await app.expectAccessible();
+
+  await button(page, 'End').click();
+  await expect(instruction(page, 'Plan a journey')).toBeVisible();
+});
+
+test('a date past the sixth day ahead is refused, and the sixth is planned', async ({
+  app,
+  page,
+}) => {
+  await app.open('/plan');
+  await planTo(page, 'Eastwell Parkway');
+  await page.getByRole('radio', { name: 'Arrive by' }).click();
+  const field = page.getByLabel('Date and time');
+
+  await field.fill('2028-01-01T09:00');
+  await button(page, 'Plan journey').click();
+  await expect(page.getByText(/^Choose a date up to /)).toBeVisible();
+
+  await field.fill((await field.getAttribute('max')).replace('23:59', '09:00'));
+  await button(page, 'Plan journey').click();
+  await expect(page.getByTestId('itinerary').first()).toContainText(
+    /– (08:\d\d|09:00).*Leaves \w{3}/,
+  );
+});
