@@ -1,5 +1,6 @@
 import { hashToNumber } from '../../timetable/ids.js';
 import { createLabels, createTable } from '../../timetable/packs/columns.js';
+import { TRIP_COLUMNS } from '../../timetable/packs/network.js';
 import { createSequencePool } from '../../timetable/packs/sequencePool.js';
 import { FeedError } from '../download.js';
 import { soundCalls } from './soundCalls.js';
@@ -60,15 +61,7 @@ export async function readPatterns(archive, { routes, stops, services }) {
   const patterns = createPatterns(labels);
   const offsets = createSequencePool();
   const uids = createLabels();
-  const trips = createTable([
-    'pattern',
-    'start',
-    'arrivals',
-    'departures',
-    'service',
-    'block',
-    'uid',
-  ]);
+  const trips = createTable(TRIP_COLUMNS);
   const feedKeys = [];
 
   for (const [id, trip] of listed.indexes) {

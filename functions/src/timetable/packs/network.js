@@ -13,7 +13,7 @@ import {
 import { createSequencePool } from './sequencePool.js';
 import { createStopIndex } from './stopIndex.js';
 
-const TRIP_COLUMNS = [
+export const TRIP_COLUMNS = [
   'pattern',
   'start',
   'arrivals',
@@ -21,13 +21,12 @@ const TRIP_COLUMNS = [
   'service',
   'block',
   'uid',
-  'variant',
 ];
 
 function packTrips(patterns, labels) {
   const calendars = createIndex();
   const offsets = createSequencePool();
-  const trips = createTable(TRIP_COLUMNS);
+  const trips = createTable([...TRIP_COLUMNS, 'variant']);
   let latestTime = 0;
 
   patterns.forEach((pattern, number) => {
