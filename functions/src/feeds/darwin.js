@@ -5,6 +5,7 @@ import { dayToDate, parseInstant } from '../time/london.js';
 import { settleTimes } from './darwinTimes.js';
 
 const MODES = { trainServices: 'rail', busServices: 'bus', ferryServices: 'ferry' };
+const UNKNOWN_OPERATOR = 'ZZ';
 
 const list = z.array(z.any()).nullish();
 const boardSchema = z.looseObject({
@@ -29,7 +30,7 @@ function check(schema, answer, what) {
 const timeOf = (point, field) =>
   (point[`${field}Specified`] && parseInstant(point[field])) || undefined;
 
-const placeOf = ({ locationName, crs, tiploc }) => ({ name: locationName, crs, tiploc });
+const placeOf = ({ locationName, crs, tiploc }) => ({ name: locationName ?? crs, crs, tiploc });
 
 // `NoLog` is a point that the train has passed without a report.
 const hasHappened = (type) => type === 'Actual' || type === 'NoLog';
@@ -77,8 +78,8 @@ const reasonCode = (reason) => reason?.Value ?? reason?.value;
 const factsOf = (service) => ({
   rid: service.rid,
   uid: service.uid,
-  operatorCode: service.operatorCode,
-  operatorName: service.operator,
+  operatorCode: service.operatorCode ?? UNKNOWN_OPERATOR,
+  operatorName: service.operator ?? 'National Rail',
   isPassenger: service.isPassengerService !== false,
   cancelCode: reasonCode(service.cancelReason),
   delayCode: reasonCode(service.delayReason),
@@ -87,11 +88,16 @@ const factsOf = (service) => ({
 /** A clock that runs ahead of ours must not keep an answer fresh. */
 const generatedAt = (answer, now) => Math.min(parseInstant(answer.generatedAt) || now, now);
 
+const endsOf = (row) =>
+  [row.currentDestinations, row.destination, row.subsequentLocations?.slice(-1)]
+    .map((places) => places?.filter((place) => place?.locationName))
+    .find((places) => places?.length > 0) ?? [];
+
 function boardService(row, { board, tiploc, mode, seenAt }) {
   const point = { ...row, locationName: board.locationName, crs: board.crs, tiploc };
   const call = settleTimes(callOf(point), { anchor: seenAt, seenAt });
   const around = { anchor: call.booked, seenAt };
-  const ends = row.currentDestinations?.length ? row.currentDestinations : (row.destination ?? []);
+  const ends = endsOf(row);
   const later = row.subsequentLocations ? callsOf(row.subsequentLocations, around) : undefined;
 
   // A train cut short at this station still calls, but to a rider waiting for it, it is cancelled.

@@ -40,6 +40,20 @@ it('an answer too large for a document counts as a failure, and the last good on
   assert.ok(store.usage.largestBytes < 1000);
 });
 
+it('an instance that follows another gives it a head start, and then takes no lock', async () => {
+  const { instance, store, clock, log } = start();
+  const followed = { ...store };
+  const [leader, follower] = [instance(), createSharedCache({ store: followed, clock, log })];
+  for (const cache of [leader, follower]) await cache.read(asking(() => 'trains'));
+  followed.update = () => assert.fail('locked');
+
+  await clock.sleep(30);
+  assert.equal((await follower.read(asking(() => 'its own'))).value, 'trains');
+  await leader.read(asking(() => 'newer trains'));
+  await clock.sleep(3);
+  assert.equal((await follower.read(asking(() => 'its own'))).value, 'newer trains');
+});
+
 it('a refresh whose instance has died is taken over', async () => {
   const { instance, store, clock, log } = start();
   const dying = { ...store, set: () => Promise.reject(new Error('Gone')) };

@@ -1,9 +1,6 @@
 // What a feed's forecast means for a board's row while it is fresh, and after it has gone stale.
 import { asScheduled, SCHEDULED_GRACE_SECONDS } from '../../boards/scheduled.js';
-import { MINUTE } from '../../time/london.js';
-import { LIVE_SECONDS, SIGNAL_LOST_SECONDS } from '../bus/limits.js';
-
-export const LATE_SECONDS = MINUTE;
+import { LATE_SECONDS, LIVE_SECONDS, SIGNAL_LOST_SECONDS } from '../bus/limits.js';
 
 export const isFresh = (report, now) => now <= report?.seenAt + LIVE_SECONDS;
 

@@ -5,12 +5,14 @@ import { decodePack, encodePack, PART_BYTES } from '../../store/packs.js';
 import { HOUR } from '../../time/london.js';
 
 // A board is promised within 3 s. These are real time, whatever clock is handed in.
-const FEED_MS = 2000;
-const ANSWER_MS = 2500;
+const FEED_MS = 1900;
+const ANSWER_MS = 2300;
 const LOOK_AGAIN_MS = 150;
 
 // If the instance that claimed a refresh dies, another takes over after this long.
 const CLAIM_SECONDS = 5;
+// The instance that refreshed last goes first, so that the others seldom compete for the claim.
+const HEAD_START_SECONDS = 3;
 const RETRY_SECONDS = 20;
 const PEEK_SECONDS = 20;
 const KEEP_SECONDS = 6 * HOUR;
@@ -29,12 +31,13 @@ export function createSharedCache({ store, clock, log }) {
   const entries = new LRUCache({ maxSize: PACKED_BYTES_IN_MEMORY });
   const underWay = new Map();
 
-  function remember(key, document) {
+  function remember(key, document, isMine) {
     const now = clock.now();
     const { bytes, failedAt, isClaimed, dueAt = 0 } = document ?? {};
     // Firestore deletes an expired document only within a day or so.
     const value = bytes && now < dueAt + KEEP_SECONDS ? decodePack(bytes) : undefined;
-    const entry = { value, failedAt, dueAt: isClaimed ? 0 : dueAt, lookedAt: now };
+    const goodUntil = isClaimed ? 0 : dueAt + (isMine ? 0 : HEAD_START_SECONDS);
+    const entry = { value, failedAt, isMine, goodUntil, lookedAt: now };
     entries.set(key, entry, { size: 200 + (bytes?.length ?? 0) });
     return entry;
   }
@@ -59,12 +62,14 @@ export function createSharedCache({ store, clock, log }) {
   async function claimOrFollow(request) {
     const path = pathOf(request.key);
     const giveUpAt = performance.now() + ANSWER_MS;
-    let document;
-    const isMine = await store.update(path, (current) => {
+    const isDue = (found) => !found || found.dueAt <= clock.now();
+    // A plain read takes no lock, and is all that an instance which follows another usually needs.
+    let document = entries.get(request.key)?.isMine === false ? await store.get(path) : null;
+    function claim(current) {
       document = current;
-      const isDue = !current || current.dueAt <= clock.now();
-      return isDue ? dueIn(CLAIM_SECONDS, { ...current, isClaimed: true }) : undefined;
-    });
+      return isDue(current) ? dueIn(CLAIM_SECONDS, { ...current, isClaimed: true }) : undefined;
+    }
+    const isMine = isDue(document) && (await store.update(path, claim));
 
     if (isMine) {
       document = await refreshed(request, document);
@@ -74,7 +79,7 @@ export function createSharedCache({ store, clock, log }) {
       await pause(LOOK_AGAIN_MS);
       document = await store.get(path);
     }
-    return remember(request.key, document);
+    return remember(request.key, document, Boolean(isMine));
   }
 
   /** Callers share one run of `work`, and get the last entry if it fails or is slow. */
@@ -110,7 +115,7 @@ export function createSharedCache({ store, clock, log }) {
     async read(request) {
       const { key, cachedOnly, isHeldBack } = request;
       const entry = entries.get(key);
-      if (clock.now() < entry?.dueAt) return entry;
+      if (clock.now() < entry?.goodUntil) return entry;
       if (cachedOnly) return peek(key);
       if (isHeldBack) return { ...(await peek(key)), failedAt: clock.now() };
       return shared(key, key, () => claimOrFollow(request));

@@ -14,12 +14,12 @@ export function parseExtraTripId(tripId) {
 
 export const headsignOf = (places) => places.map(({ name }) => name).join(' & ');
 
-export const extraRoute = ({ mode, operatorCode, operatorName = 'National Rail' }, ends) => ({
+export const extraRoute = ({ mode, operatorCode, operatorName }, ends) => ({
   routeId: ['nr', operatorCode, ends[0]?.crs, mode].join('-'),
   routeShortName: railBrand(operatorCode, operatorName),
   mode,
   operatorCode,
   operatorName,
-  headsign: headsignOf(ends),
+  headsign: headsignOf(ends) || 'Destination unknown',
   directionId: 0,
 });

@@ -24,17 +24,23 @@ const isShown = ({ isPassenger, call }) =>
 
 /** Darwin's own list where the board has one, else the timetable's as far as Darwin's destination. */
 function laterCalls({ later, destinations }, onward, stations) {
-  const located = (place) => ({ ...place, ...stations.byDarwinPlace(place) });
-  if (later) return later.map(located);
+  function located(place) {
+    const { id, name } = stations.byDarwinPlace(place) ?? place;
+    return { id, name, isCancelled: place.isCancelled, divides: place.divides };
+  }
+  if (later?.length) return later.map(located);
   const ends = destinations.map(located);
   const last = onward.findLastIndex(({ id }) => ends.some((end) => end.id === id));
   if (last < 0) return [...onward, ...ends];
-  return onward.map((stop, index) => ({ ...stop, isCancelled: index > last }));
+  return onward.map(({ id, name }, index) => ({ id, name, isCancelled: index > last }));
 }
 
 function layOver(row, service, { stations, now }) {
   const { seenAt, destinations } = service;
-  const call = settleTimes(service.call, { anchor: row.scheduledTime, seenAt });
+  const anchor = row.scheduledTime;
+  const call =
+    service.call.booked === anchor ? service.call : settleTimes(service.call, { anchor, seenAt });
+  const { isCancelled, isDelayUnknown } = call;
   const later = laterCalls(service, row.onward, stations);
   const changes = changesIn(later);
   const divides = destinations.length > 1;
@@ -51,16 +57,17 @@ function layOver(row, service, { stations, now }) {
     platform: call.platform,
     platformChanged: hasMoved(row.platform, call) || undefined,
     onward: [
-      ...later.filter((stop) => stop.id && (call.isCancelled || !stop.isCancelled)),
+      ...later.filter((stop) => stop.id && (isCancelled || !stop.isCancelled)),
       ...otherPortions.filter((stop) => !isListed(stop)),
     ],
   });
-  withForecast(row, { ...call, expected: call.departure, seenAt }, now);
-  row.remark = remarkOn(service, {
-    ...changes,
+  withForecast(row, { expected: call.departure, seenAt, isCancelled, isDelayUnknown }, now);
+  Object.assign(changes, {
     divides,
     mayMissStops: service.hasLaterCancellation && !changes.endsAt,
-    isCancelled: call.isCancelled,
+  });
+  row.remark = remarkOn(service, changes, {
+    isCancelled,
     isLate: row.status === 'delayed',
   });
   return row;

@@ -1,8 +1,8 @@
 import { min } from 'd3-array';
 import { settleTimes } from '../../feeds/darwinTimes.js';
-import { LIVE_SECONDS, SIGNAL_LOST_SECONDS } from '../bus/limits.js';
+import { LATE_SECONDS, LIVE_SECONDS, SIGNAL_LOST_SECONDS } from '../bus/limits.js';
 import { estimatePosition } from '../onDemand/estimatedPosition.js';
-import { isFresh, LATE_SECONDS } from '../onDemand/forecasts.js';
+import { isFresh } from '../onDemand/forecasts.js';
 import { pairNearest } from '../onDemand/pairNearest.js';
 import { changesIn, remarkOn } from './remarks.js';
 
@@ -71,7 +71,7 @@ function describeStop({ stop, call }, { isLive, isLast, currentSeq }) {
     passed: passed || undefined,
     cancelled: call.isCancelled || undefined,
     note: isLive && !passed && call.isDelayUnknown ? 'delay_unknown' : undefined,
-    platform: call.platform,
+    platform: call.isCancelled ? undefined : call.platform,
   };
 }
 
@@ -115,7 +115,7 @@ export function railJourney({ trip, reports, stations, now }) {
       headsign: (state !== 'cancelled' && changes.endsAt?.name) || trip.headsign,
       state,
       liveUntil: state === 'live' ? seenAt + LIVE_SECONDS : undefined,
-      remark: remarkOn(report, { ...changes, isLate, isCancelled: state === 'cancelled' }),
+      remark: remarkOn(report, changes, { isLate, isCancelled: state === 'cancelled' }),
       stopTimes: points
         .filter(({ call }) => !call.isSuppressed)
         .map((point) =>

@@ -30,7 +30,7 @@ export function changesIn(calls) {
 }
 
 /** The words for a train, with what decides whether to board it first. */
-export function remarkOn(service, { isCancelled, isLate, ...changes }) {
+export function remarkOn(service, changes, { isCancelled, isLate }) {
   const { endsAt, insteadOf } = changes;
   const sentences = isCancelled
     ? [brief(service.cancelReason)]
