@@ -3,7 +3,8 @@ import { alertAnswer, listAlerts } from './alertAnswer.js';
 import { coverageOf } from './coverage.js';
 import { periodAt } from './periods.js';
 import { MESSAGES_DUE_AFTER } from './stationMessages.js';
-import { isRailStation, isTflStop, isTubeStation, localAreaOf } from './stopAreas.js';
+import { isRailStation, isTflStop, localAreaOf } from './stopAreas.js';
+import { roamingHits } from './stopHits.js';
 
 // Each may cost a call to Darwin or TfL.
 const MAX_BOARDS_READ = 8;
@@ -26,8 +27,8 @@ export function createAlertLists({ alerts: { reader }, boards, feeds }) {
     return Promise.all(
       stops.map(async (stop) => {
         const look = await reader.lookAt({ stop, now });
-        if (!stop.routeIds || !needsBoard(stop, look) || boardsLeft-- <= 0)
-          return { ...look, stop };
+        const hasBoard = stop.routeIds !== undefined;
+        if (!hasBoard || !needsBoard(stop, look) || boardsLeft-- <= 0) return { ...look, stop };
         const { departures } = await boards.departuresAt({ timetable, stop, now });
         return { ...(await reader.lookAt({ stop, now })), stop, departures };
       }),
@@ -76,9 +77,7 @@ export function createAlertLists({ alerts: { reader }, boards, feeds }) {
       ...near.hits.filter(({ reach }) => !reach.remote && !outdated.includes(reach)),
       ...[...new Set(inCircle.map(({ id }) => localAreaOf(id)))].flatMap(set.hitsInArea),
       ...looks.flatMap((look) => look.messages),
-      ...(stations.some(({ id }) => isTubeStation(id))
-        ? set.roamingHits.filter(({ reach }) => reach.roaming === 'tube')
-        : []),
+      ...stations.flatMap((station) => roamingHits(set, station, [])),
     ];
     // Where no stop is known, a bus feed that has never been read still counts as failed.
     const nowhere = looks.length > 0 ? [] : await lookClosely([{ id: '' }], { timetable, now });

@@ -34,7 +34,13 @@ const toText = compile({
   selectors: [
     { selector: 'a', format: 'notedLink' },
     { selector: 'ul', options: { itemPrefix: '• ' } },
-    { selector: 'table', format: 'dataTable', options: { uppercaseHeaderCells: false } },
+    // A row to a line. Laying out a grid would allocate whatever a cell's colspan asks for.
+    { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
+    ...['td', 'th'].map((selector) => ({
+      selector,
+      format: 'inlineSurround',
+      options: { suffix: ' ' },
+    })),
     ...['img', 'hr', 'script', 'style'].map((selector) => ({ selector, format: 'skip' })),
     ...HEADINGS.map((selector) => ({ selector, options: { uppercase: false } })),
   ],

@@ -29,8 +29,9 @@ function isNews(alert, entries, now) {
 function follow(alert, known, { set, now }) {
   const ids = [...new Set([...alert.ids, ...known.flatMap((entry) => entry.ids)])].sort();
   const seen = { ids, lastListed: londonDay(now) };
-  if (!isWorthPushing(alert, now))
+  if (!isWorthPushing(alert, now)) {
     return { entries: known.map((entry) => ({ ...entry, ...seen })) };
+  }
 
   const period = periodAt(alert, now);
   const rank = rankOf(alert.severity);

@@ -66,6 +66,8 @@ test('HTML becomes readable text, and plain text keeps its signs', () => {
     'Advice\n\n• Walk\n• Wait',
   );
   assert.equal(readHtml('Delays of < 10 min on 4 & 4F').text, 'Delays of < 10 min on 4 & 4F');
+  const table = '<table><tr><td colspan=99999 rowspan=99999>7<td>Stand A<tr><td>X1</table>';
+  assert.equal(readHtml(table).text, '7 Stand A\nX1');
   assert.ok(readHtml(`${'<div>'.repeat(9000)}deep`).text.length < 10);
 });
 
