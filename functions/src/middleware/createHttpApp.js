@@ -1,7 +1,11 @@
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { limitRate } from './rateLimit.js';
 import { answerErrors, MAX_BODY_BYTES, notFound, tooLarge } from './refusals.js';
+
+// A smaller answer fits a connection's first flight of packets, so zipping it would gain no time.
+const COMPRESS_FROM_BYTES = 14_000;
 
 /** What every function's routes share: limits, the server's time and the form of a refusal. */
 export function createHttpApp({ clock, log, callsPerMinute, routers }) {
@@ -17,6 +21,7 @@ export function createHttpApp({ clock, log, callsPerMinute, routers }) {
   });
   app.use(limitRate(callsPerMinute));
   app.use(express.json({ limit: MAX_BODY_BYTES }));
+  app.use(compression({ threshold: COMPRESS_FROM_BYTES }));
   app.use(routers);
   app.use((_request, _response, next) => next(notFound('call')));
   app.use(answerErrors(log));

@@ -1,11 +1,14 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { decode, encode } from 'cbor-x';
+import { Decoder, encode } from 'cbor-x';
 
 // A Firestore document holds 1 MiB, its name and field names included.
 export const PART_BYTES = 1_000_000;
 
+// Otherwise a typed array is a view that keeps the whole unzipped pack in memory.
+const decoder = new Decoder({ copyBuffers: true, useRecords: false });
+
 export const encodePack = (value, { level } = {}) => gzipSync(encode(value), { level });
-export const decodePack = (bytes) => decode(gunzipSync(bytes));
+export const decodePack = (bytes) => decoder.decode(gunzipSync(bytes));
 
 export const partPaths = (path, count) =>
   Array.from({ length: count }, (_, part) => `${path}-${part}`);

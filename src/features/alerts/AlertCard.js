@@ -16,9 +16,11 @@ function spokenLines(lines) {
 }
 
 export function AlertCard({ alert, now, isUnread, onPress }) {
+  const where = alert.stopNames?.filter((name) => !alert.title.includes(name)).join(' and ');
   const label = sentence(
     isUnread && 'Unread',
     `${SEVERITIES[alert.severity].word}: ${alert.title}`,
+    where && `at ${where}`,
     spokenLines(alert.lines),
     windowWords(alert, now),
   );
@@ -35,6 +37,11 @@ export function AlertCard({ alert, now, isUnread, onPress }) {
         <Text variant="heading" numberOfLines={3}>
           {alert.title}
         </Text>
+        {Boolean(where) && (
+          <Text variant="detail" colour={colours.muted}>
+            At {where}
+          </Text>
+        )}
         <AlertLines lines={alert.lines} most={MOST_BADGES} />
       </Tappable>
     </Card>
