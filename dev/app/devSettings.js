@@ -11,4 +11,6 @@ export const useDevSettings = createDeviceStore('dev', {
   purchaseOutcome: z.enum(PURCHASE_OUTCOMES).catch('confirmed'),
   ownsProduct: z.boolean().catch(false),
   adsFail: z.boolean().catch(false),
+  // Options for createGoogleBaseMap, with which a test points it at a stand-in.
+  googleMap: z.looseObject({ key: z.string() }).optional().catch(undefined),
 });

@@ -59,6 +59,13 @@ const layers = [
   stroke('railway', 'railway', '#B4BAC4', 3),
   stroke('railway-sleepers', 'railway', '#FFFFFF', 1.4, { 'line-dasharray': [5, 5] }),
   label('side-street', '#7A8494', [14.6], { ...ALONG_LINE, 'text-size': 10 }),
+  label('stop', '#5E6C84', [12.6], {
+    'text-anchor': 'left',
+    'text-justify': 'left',
+    'text-offset': [1.4, 0],
+    'text-max-width': 7,
+    'text-padding': 14,
+  }),
   label('river', '#4B7FA0', [12], { ...ALONG_LINE, 'text-letter-spacing': 0.08 }),
   label('landmark', '#557A52', [12.6], { 'text-max-width': 6 }),
   label('main-street', '#5E6C84', [12.6], ALONG_LINE),

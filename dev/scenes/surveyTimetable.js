@@ -55,11 +55,14 @@ export async function surveyTimetable({ backend: { timetables, boards }, now }) 
   const stops = await timetable.allStops();
   const places = await busiestPlaces({ boards, timetable, stops, now });
   const isOnMap = (point) => metresBetween(places[0], point) <= MAP_RADIUS_METRES;
+  const stopsOnMap = stops.filter(isOnMap);
   return {
     riderPlaces: places.filter(isOnMap).slice(0, PLACES_OFFERED),
     mapFeatures: [
       ...(await roadsBetweenStops(await timetable.network(), isOnMap)),
-      ...localityNames(stops.filter(isOnMap)),
+      ...localityNames(stopsOnMap),
+      // A timetable names no streets, so stops give the rider their bearings.
+      ...stopsOnMap.map((stop) => mapPoint('stop', stop, stop.name)),
     ],
   };
 }
