@@ -6,12 +6,14 @@ import { colours, space } from '../config/theme';
 import { useRiderLocation } from '../features/location/LocationProvider';
 import { WelcomeScene } from '../features/location/WelcomeScene';
 import { updateSettings } from '../features/settings/settingsStore';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 const SCENE_SHARE = 0.37;
 
 export function FirstLaunchScreen({ navigation }) {
   const { request } = useRiderLocation();
-  const { height } = useWindowDimensions();
+  const sceneHeight =
+    useWindowDimensions().height * (useHasLargeText() ? SCENE_SHARE / 2 : SCENE_SHARE);
   const [isAsking, setAsking] = useState(false);
 
   async function ask() {
@@ -28,16 +30,15 @@ export function FirstLaunchScreen({ navigation }) {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.page}>
-        <View aria-hidden style={[styles.scene, { height: height * SCENE_SHARE }]}>
+        <View aria-hidden style={[styles.scene, { height: sceneHeight }]}>
           <WelcomeScene />
         </View>
         <View style={styles.words}>
-          <Text role="heading" variant="pageTitle" centred>
-            Know when it’s really coming
+          <Text role="heading" variant="pageTitle" centred maxFontSizeMultiplier={1.4}>
+            {"Know when it's\nreally coming"}
           </Text>
           <Text variant="prose" colour={colours.muted} centred>
-            Stopside needs your location to show the stops around you and the buses and trains on
-            their way.
+            Stopside needs your location to show the stops around you.
           </Text>
         </View>
       </ScrollView>

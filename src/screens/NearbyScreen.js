@@ -49,7 +49,7 @@ export function NearbyScreen({ navigation }) {
       <MapWithSheet
         label={`Map with ${plural(stops.rows.length, 'stop')}`}
         bar={<SearchPill />}
-        control={isPanned && locate}
+        control={isPanned && position && locate}
         pins={stops.rows}
         rider={position}
         fit={isPanned ? null : aroundRider}

@@ -6,7 +6,15 @@ import {
   Marker,
   TransformRequestManager,
 } from '@maplibre/maplibre-react-native';
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
@@ -108,12 +116,24 @@ export function MapMarker({ lngLat, anchor, ...face }) {
   );
 }
 
-// `pose` is a shared value that holds the marker's `lngLat`.
-export function MovingMarker({ pose, ...face }) {
+const FaceContext = createContext();
+const CurrentFace = () => <MarkerFace {...useContext(FaceContext)} />;
+
+// Rendered once: each render would hand MapLibre the marker's first position, and Reanimated a new ref.
+const Glider = memo(function Glider({ pose }) {
   const animatedProps = useAnimatedProps(() => ({ lngLat: pose.get().lngLat }));
   return (
     <AnimatedMarker testID="moving-marker" animatedProps={animatedProps} style={{ zIndex: 2 }}>
-      <MarkerFace {...face} />
+      <CurrentFace />
     </AnimatedMarker>
+  );
+});
+
+// `pose` is a shared value that holds the marker's `lngLat`.
+export function MovingMarker({ pose, ...face }) {
+  return (
+    <FaceContext value={face}>
+      <Glider pose={pose} />
+    </FaceContext>
   );
 }

@@ -24,8 +24,9 @@ export function MapCanvas({
   const map = useRef(null);
 
   useImperativeHandle(ref, () => ({
+    // A map that was out of sight has yet to learn its size.
     show: ({ bounds, padding }, duration) =>
-      map.current.fitBounds(bounds, { padding, duration, linear: true }),
+      map.current.resize().fitBounds(bounds, { padding, duration, linear: true }),
   }));
 
   return (
@@ -47,6 +48,8 @@ export function MapCanvas({
       onStyleData={onReady}
       onMoveStart={({ originalEvent }) => originalEvent && onGesture()}
       onWheel={onGesture}
+      // As on the phone, a tile that fails just leaves the plain ground.
+      onError={({ error }) => error instanceof maplibre.AJAXError || console.error(error)}
       onMoveEnd={({ target }) =>
         onSettle({ bounds: target.getBounds().toArray().flat(), zoom: target.getZoom() })
       }

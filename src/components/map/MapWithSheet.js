@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, radius, shadows, space } from '../../config/theme';
+import { colours, motionMs, radius, shadows, space } from '../../config/theme';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { Sheet } from '../Sheet';
 import { TransitMap } from './TransitMap';
 import { useMeasuredHeight } from './useMeasuredHeight';
@@ -11,6 +13,9 @@ const BAR_HEIGHT = 54;
 const PEEK_HEIGHT = 112;
 // The strip of map that stays in view under the bar, for the base map's credit.
 const CREDIT_HEIGHT = 32;
+const HALF_PERCENT = 57;
+// The default spring counts frames, so it would crawl while a slow phone draws the map.
+const SNAP = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
 const HALF = 1;
 const FULL = 2;
 
@@ -23,24 +28,31 @@ export function MapWithSheet({ bar, control, footInset = 0, children, ...map }) 
   const sheetTop = useSharedValue(height / 2);
 
   const barFoot = barTop + BAR_HEIGHT;
-  const snapPoints = useMemo(
-    () => [PEEK_HEIGHT + footInset, Math.round(height / 2), height - barFoot - CREDIT_HEIGHT],
-    [height, barFoot, footInset],
-  );
+  const topInset = barFoot + CREDIT_HEIGHT;
+  const peek = PEEK_HEIGHT + footInset;
+  // In percentages, so that the sheet is in place from its first frame.
+  const snapPoints = useMemo(() => [peek, `${HALF_PERCENT}%`, '100%'], [peek]);
+  // The open sheet is for reading: the map behind it stays as it was at half height.
+  const covered = rest < HALF ? peek : ((height - topInset) * HALF_PERCENT) / 100;
+
+  // A screen that lies under a linked one loads no tiles until the rider goes back to it.
+  const hasBeenSeen = useLastDefined(useIsFocused() || undefined);
+  if (!hasBeenSeen) return null;
 
   return (
     <View style={styles.frame} onLayout={onLayout}>
       <View style={[styles.bar, { top: barTop }]}>{bar}</View>
       <TransitMap
         {...map}
-        // The open sheet is for reading: the map behind it stays as it was.
-        padding={{ top: barFoot, bottom: snapPoints[Math.min(rest, HALF)] }}
+        padding={{ top: barFoot, bottom: covered }}
         sheetTop={sheetTop}
         control={rest !== FULL && control}
       />
       <Sheet
         index={HALF}
         snapPoints={snapPoints}
+        topInset={topInset}
+        animationConfigs={SNAP}
         animatedPosition={sheetTop}
         onChange={(index) => index >= 0 && setRest(index)}
       >

@@ -7,9 +7,18 @@ import { useVehicleMotion } from './useVehicleMotion';
 import { VehicleDisc } from './VehicleDisc';
 
 // `report` is a VehiclePosition. `travelled` is the metres of line behind a vehicle that is off it.
-export function MovingVehicle({ report, polyline, travelled = 0, line, label, tag, isStale }) {
+export function MovingVehicle({
+  report,
+  polyline,
+  travelled = 0,
+  hurry,
+  line,
+  label,
+  tag,
+  isStale,
+}) {
   const path = useMemo(() => decodePath(polyline), [polyline]);
-  const motion = useVehicleMotion(path, report);
+  const motion = useVehicleMotion(path, report, hurry);
   return (
     <>
       {path.length > 0 && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../../config/theme';
@@ -8,7 +9,7 @@ import { lineFeatures, nearestPinId, pinFeatures, riderFeatures } from './mapFea
 import { MapFoot } from './MapFoot';
 import { LINE_LAYERS, PIN_LAYERS, RIDER_LAYERS } from './mapLayers';
 import { MapTag } from './MapTag';
-import { uncoveredBounds, viewOf } from './mapView';
+import { MARGINS, uncoveredBounds, viewOf } from './mapView';
 import { MovingVehicle } from './MovingVehicle';
 import { useBaseMap } from './useBaseMap';
 import { useMapCamera } from './useMapCamera';
@@ -53,6 +54,7 @@ export function TransitMap({
   style,
 }) {
   const baseMap = useBaseMap();
+  const isFocused = useIsFocused();
   const { height, onLayout } = useMeasuredHeight();
   const [viewport, setViewport] = useState();
 
@@ -64,19 +66,22 @@ export function TransitMap({
     [onPinPress],
   );
 
+  const labelled = pins.filter((pin) => pin.label);
+  const margin = vehicle ? MARGINS.vehicle : MARGINS[labelled.length > 0 ? 'label' : 'pin'];
   const view = useMemo(() => {
     const places = fit ?? [
       ...pins,
       ...lineData.features.flatMap(({ geometry }) => geometry.coordinates.map(toPlace)),
     ];
-    return viewOf(places, { top, bottom });
-  }, [fit, pins, lineData, top, bottom]);
+    return viewOf(places, { top, bottom }, margin);
+  }, [fit, pins, lineData, top, bottom, margin]);
   const [firstView] = useState(view);
   const { canvas, onReady } = useMapCamera(fit === null ? null : view, height);
 
   useEffect(() => {
-    if (viewport) onViewChange?.(uncoveredBounds(viewport.bounds, { top, bottom }, height));
-  }, [onViewChange, viewport, top, bottom, height]);
+    if (viewport && isFocused)
+      onViewChange?.(uncoveredBounds(viewport.bounds, { top, bottom }, height));
+  }, [onViewChange, viewport, isFocused, top, bottom, height]);
 
   return (
     <View
@@ -103,11 +108,9 @@ export function TransitMap({
         <MapShapes id="route-lines" data={lineData} layers={LINE_LAYERS} />
         <MapShapes id="pins" data={pinData} layers={PIN_LAYERS} onPress={onPress} />
         <MapShapes id="rider" data={riderData} layers={RIDER_LAYERS} />
-        {pins
-          .filter((pin) => pin.label)
-          .map((pin) => (
-            <PinLabel key={pin.id} pin={pin} />
-          ))}
+        {labelled.map((pin) => (
+          <PinLabel key={pin.id} pin={pin} />
+        ))}
         {vehicle && <MovingVehicle {...vehicle} />}
       </MapCanvas>
       <MapFoot mapHeight={height} covered={bottom} sheetTop={sheetTop}>

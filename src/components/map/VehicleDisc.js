@@ -29,8 +29,8 @@ export function VehicleDisc({ pose, line, tag, isStale }) {
       <Animated.View testID="heading-arrow" style={[styles.arrow, turn]}>
         <Svg width={ARROW_BOX} height={ARROW_BOX}>
           <Path
-            d="M33 2 L43 17 L23 17 Z"
-            fill={fill}
+            d="M33 1.5 L44 17 L22 17 Z"
+            fill={isStale ? fill : colours.ink}
             stroke={colours.surface}
             strokeWidth={2}
             strokeLinejoin="round"

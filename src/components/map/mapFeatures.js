@@ -43,7 +43,7 @@ export function lineFeatures(lines) {
 function pinLook({ selected, small, large, passed, mode, colour, alertSeverity }) {
   const white = colours.surface;
   const solid = (fill) => ({ fill, ring: white, centre: white });
-  if (selected) return { ...PIN_SIZES.selected, ...solid(colours.selectedStop) };
+  if (selected) return { selected, ...PIN_SIZES.selected, ...solid(colours.selectedStop) };
 
   const isLarge = large || (Boolean(mode) && !ROAD_MODES.includes(mode));
   const size = PIN_SIZES[small ? 'small' : isLarge ? 'large' : 'stop'];
@@ -51,7 +51,7 @@ function pinLook({ selected, small, large, passed, mode, colour, alertSeverity }
   if (alertFill) return { ...size, fill: alertFill, ring: colours[alertSeverity], centre: white };
 
   const ink = colour && !isPale(colour) ? colour : colours.muted;
-  if (small) return { ...size, fill: white, ring: passed ? faded(ink) : ink };
+  if (small) return { ...size, fill: white, centre: white, ring: passed ? faded(ink) : ink };
   return {
     ...size,
     ...(isLarge ? solid(colour ? ink : colours.ink) : { fill: white, ring: ink, centre: ink }),

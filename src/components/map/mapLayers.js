@@ -2,7 +2,7 @@ import { colours } from '../../config/theme';
 
 // From the bottom up. Android restores sources in no fixed order after a change of style, so each
 // group of layers is tied to an invisible shelf in the style.
-const SHELVES = ['lines', 'ahead', 'pins', 'rider'];
+const SHELVES = ['lines', 'ahead', 'pins', 'rider', 'selected'];
 const shelfId = (name) => `${name}-shelf`;
 const onShelf = (name, layers) => layers.map((layer) => ({ ...layer, beforeId: shelfId(name) }));
 
@@ -52,17 +52,28 @@ const pinSize = (share) => [
   ['*', ['get', 'radius'], share],
 ];
 
-export const PIN_LAYERS = onShelf('pins', [
-  circle('pin', {
-    'circle-radius': pinSize(1),
-    'circle-color': ['get', 'fill'],
-    ...ringed(['get', 'ring'], pinSize(0.36)),
-  }),
-  circle('pin-centre', { 'circle-radius': pinSize(0.42), 'circle-color': ['get', 'centre'] }, [
-    'has',
-    'centre',
-  ]),
-]);
+const pinLayers = (id, filter) => [
+  circle(
+    id,
+    {
+      'circle-radius': pinSize(1),
+      'circle-color': ['get', 'fill'],
+      ...ringed(['get', 'ring'], pinSize(0.36)),
+    },
+    filter,
+  ),
+  circle(
+    `${id}-centre`,
+    { 'circle-radius': pinSize(0.42), 'circle-color': ['get', 'centre'] },
+    filter,
+  ),
+];
+
+// Riders stand at their own stop, so it is drawn over their dot.
+export const PIN_LAYERS = [
+  ...onShelf('pins', pinLayers('pin')),
+  ...onShelf('selected', pinLayers('selected-pin', ['has', 'selected'])),
+];
 
 export const RIDER_LAYERS = onShelf('rider', [
   circle('rider-halo', {

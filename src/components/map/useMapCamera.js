@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { hasRoomFor } from './mapView';
@@ -9,7 +10,7 @@ export function useMapCamera(view, height) {
   const canvas = useRef(null);
   const [isReady, setReady] = useState(false);
   const duration = useReducedMotion() ? 0 : MOVE_MS;
-  const wanted = view && hasRoomFor(view, height) ? JSON.stringify(view) : null;
+  const wanted = useIsFocused() && view && hasRoomFor(view, height) ? JSON.stringify(view) : null;
 
   useEffect(() => {
     if (isReady && wanted) canvas.current.show(JSON.parse(wanted), duration);

@@ -3,7 +3,7 @@ import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-nativ
 import { planGlide, poseAt } from './vehicleMotion';
 
 // The marker's pose, and its glide's progress, as shared values that change every frame without a React render.
-export function useVehicleMotion(path, report) {
+export function useVehicleMotion(path, report, hurry) {
   const glide = useSharedValue(() => planGlide({ path, report }));
   const progress = useSharedValue(1);
   const planned = useRef({ path, report });
@@ -15,6 +15,7 @@ export function useVehicleMotion(path, report) {
     const next = planGlide({
       path,
       report,
+      hurry,
       drawn: poseAt(glide.get(), progress.get()),
       previous: last.path === path ? last.report : undefined,
     });
@@ -22,7 +23,7 @@ export function useVehicleMotion(path, report) {
     progress.set(0);
     // With the system's reduced motion switched on, a timing ends at once.
     progress.set(withTiming(1, { duration: next.durationMs, easing: Easing.linear }));
-  }, [path, report, glide, progress]);
+  }, [path, report, hurry, glide, progress]);
 
   const pose = useDerivedValue(() => poseAt(glide.get(), progress.get()));
   return { pose, progress };

@@ -13,7 +13,7 @@ const LONGEST_GAP_MS = 120_000;
 const FASTEST_METRES_A_SECOND = 90;
 const SHORTEST_GLIDE_MS = 15_000;
 const LONGEST_GLIDE_MS = 30_000;
-const REJOIN_MS = 4000;
+const HURRIED_MS = 4000;
 // A glide outlasts the gap between reports, so the marker is still moving when the next one comes.
 const OVERLAP = 1.1;
 const EVEN_FRAMES = 40;
@@ -69,7 +69,7 @@ function rejoinRoute(drawn, target) {
   if (!frames) return { rest: target };
   const { heading } = frames.pop();
   frames.push({ ...target, heading: heading + shortestTurn(heading, target.heading), at: 1 });
-  return { frames, metres, quickMs: REJOIN_MS };
+  return { frames, metres, isRejoining: true };
 }
 
 function chooseMove(path, drawn, target) {
@@ -78,18 +78,20 @@ function chooseMove(path, drawn, target) {
 }
 
 // `drawn` is the marker's pose now and `previous` the report that it was heading for. Without
-// them it is simply placed.
-export function planGlide({ path, report, drawn, previous }) {
+// them it is simply placed. `hurry` is for a report that the rider is being told of in words.
+export function planGlide({ path, report, drawn, previous, hurry }) {
   const target = reportedPose(path, report);
   if (!previous) return restAt(target);
   const gapMs = Date.parse(report.timestamp) - Date.parse(previous.timestamp);
   if (gapMs < 0) return restAt(drawn);
 
-  const { rest, frames, metres, quickMs } = chooseMove(path, drawn, target);
+  const { rest, frames, metres, isRejoining } = chooseMove(path, drawn, target);
   if (rest) return restAt(rest);
   const durationMs = Math.min(Math.max(gapMs, SHORTEST_GLIDE_MS), LONGEST_GLIDE_MS) * OVERLAP;
   const isLeap = gapMs > LONGEST_GAP_MS || metres / (durationMs / 1000) > FASTEST_METRES_A_SECOND;
-  return isLeap ? restAt(frames.at(-1)) : { frames, durationMs: quickMs ?? durationMs };
+  return isLeap
+    ? restAt(frames.at(-1))
+    : { frames, durationMs: hurry || isRejoining ? HURRIED_MS : durationMs };
 }
 
 // Runs on the phone's UI thread for every frame. `progress` goes from 0 to 1.

@@ -1,11 +1,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useWindowDimensions } from 'react-native';
-import { EmptyState, LoadingRows, SectionLabel } from '../../components';
+import { LoadingRows, SectionLabel } from '../../components';
+import { SheetMessage } from '../../components/map/SheetMessage';
 import { useRiderLocation } from '../location/LocationProvider';
-
-// On a shorter phone the icon would push the button out of the half-open sheet.
-const ROOMY_HEIGHT = 700;
 
 function promptFor({ permission, canAskAgain, enable, retry }) {
   if (permission === 'granted') {
@@ -25,7 +22,6 @@ function promptFor({ permission, canAskAgain, enable, retry }) {
 // Fills the sheet while there is no position.
 export function LocationPrompt() {
   const rider = useRiderLocation();
-  const { height } = useWindowDimensions();
   return (
     <BottomSheetScrollView>
       {rider.permission === 'granted' && !rider.failed ? (
@@ -34,7 +30,7 @@ export function LocationPrompt() {
           <LoadingRows label="Loading stops" />
         </>
       ) : (
-        <EmptyState icon={height >= ROOMY_HEIGHT ? LocateOff : undefined} {...promptFor(rider)} />
+        <SheetMessage icon={LocateOff} {...promptFor(rider)} />
       )}
     </BottomSheetScrollView>
   );

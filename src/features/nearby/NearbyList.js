@@ -1,26 +1,37 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { ConnectionBar, Divider, EmptyState, NoAnswer } from '../../components';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { View } from 'react-native';
+import { ConnectionBar, Divider, LoadingRows, Notice } from '../../components';
+import { SheetMessage } from '../../components/map/SheetMessage';
+import { space } from '../../config/theme';
+import { LocationOffNotice } from '../location/LocationOffNotice';
+
+function messageFor(query, subject, emptyTitle) {
+  if (query.isOutside)
+    return { title: 'Outside coverage area', text: 'Stopside covers England, Scotland and Wales.' };
+  if (query.data) return { title: emptyTitle, text: 'Move the map to look further.' };
+  return {
+    icon: WifiOff,
+    title: 'Offline',
+    text: `Nearby ${subject} need a connection. Your favourites are saved.`,
+  };
+}
 
 function NoRows({ query, subject, emptyTitle }) {
-  if (query.isOutside) {
+  const isUnanswered = !query.data && !query.isOutside;
+  if (isUnanswered && !query.problem) return <LoadingRows label={`Loading ${subject}`} />;
+  if (isUnanswered && query.problem !== 'offline') {
+    const retry = { label: 'Retry', onPress: query.refetch, busy: query.isFetching };
     return (
-      <EmptyState
-        icon={MapPinOff}
-        tone="neutral"
-        title="Outside coverage area"
-        text="Stopside covers England, Scotland and Wales."
-      />
+      <Notice tone="warning" icon={CircleAlert} text={`Couldn't load ${subject}`} action={retry} />
     );
   }
-  if (!query.data) return <NoAnswer query={query} subject={subject} />;
   return (
-    <EmptyState
-      icon={MapPinOff}
-      tone="neutral"
-      title={emptyTitle}
-      text="Move the map or zoom out to look further."
-    />
+    <View style={{ paddingTop: space.sm }}>
+      <SheetMessage icon={MapPinOff} tone="neutral" {...messageFor(query, subject, emptyTitle)} />
+    </View>
   );
 }
 
@@ -35,7 +46,11 @@ export function NearbyList({ query, subject, heading, emptyTitle, ...list }) {
       ListHeaderComponent={
         <>
           {heading}
-          <ConnectionBar query={query} subject={subject} />
+          {query.problem ? (
+            <ConnectionBar query={query} subject={subject} />
+          ) : (
+            <LocationOffNotice />
+          )}
         </>
       }
       ListEmptyComponent={<NoRows query={query} subject={subject} emptyTitle={emptyTitle} />}

@@ -9,6 +9,7 @@ const DOUBTS = {
   signal_lost: 'Late, signal lost',
   no_signal: 'No signal',
   last_known: 'Last known',
+  may_have_left: 'May have left',
 };
 
 function Standing({ state: { status, note, departure } }) {
@@ -25,7 +26,7 @@ function Standing({ state: { status, note, departure } }) {
 export function NextDeparture({ state, badgeWidth }) {
   const isStacked = useHasLargeText();
   return (
-    <View style={!isStacked && styles.line}>
+    <View style={isStacked ? styles.stacked : styles.line}>
       <View style={[styles.line, !isStacked && styles.filling]}>
         <LineBadge
           line={lineOf(state.departure)}
@@ -48,6 +49,7 @@ export function NextDeparture({ state, badgeWidth }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { paddingTop: space.md },
   filling: { flex: 1 },
   time: { minWidth: 46, alignItems: 'flex-end' },
 });

@@ -32,7 +32,7 @@ const byName = new Intl.Collator('en-GB', { numeric: true }).compare;
 export function routesIn({ origin }, routes) {
   return routes
     .filter((route) => metresBetween(origin, route.nearestStop) <= NEARBY_METRES)
-    .sort((a, b) => byName(a.shortName, b.shortName));
+    .sort((a, b) => byName(a.mode, b.mode) || byName(a.shortName, b.shortName));
 }
 
 // Centred on the rider, and closer in where stops are too dense to tell apart.

@@ -23,7 +23,10 @@ export function TrackingBar({ trip }) {
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
         >
-          {trip.operatorName}
+          {/* A train's badge already names its operator. */}
+          {trip.operatorName === trip.routeShortName
+            ? `From ${trip.stopTimes[0].name}`
+            : trip.operatorName}
         </Text>
       </View>
     </View>

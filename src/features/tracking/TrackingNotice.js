@@ -32,5 +32,7 @@ export function TrackingNotice({ tracking }) {
       />
     );
   }
+  if (tracking.feed === 'failed')
+    return <Notice tone="warning" icon={Info} text="Live times are down" />;
   return trip.remark ? <Notice tone="warning" icon={Info} text={trip.remark} /> : null;
 }

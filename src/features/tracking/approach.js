@@ -6,6 +6,8 @@ import { stopsAway, timesOf } from '../trips/tripProgress';
 
 const AT_STOP_METRES = 30;
 
+export const isAt = (call, report) => Math.abs(call.along - report.along) <= AT_STOP_METRES;
+
 // A countdown is a promise that the vehicle is coming, so one that we have lost gets a clock time.
 function timeOf({ trip, times, timing, now }) {
   const { scheduled, expected, isDelayUnknown } = times;
@@ -23,13 +25,14 @@ function timeOf({ trip, times, timing, now }) {
 function whereaboutsOf({ trip, call, timing, sighting }) {
   if (trip.state === 'scheduled') return 'Not tracked';
   if (timing === 'held') return 'Tracking paused';
-  if (timing === 'scheduled') return 'Signal lost';
+  const isSeen = Boolean(sighting) && !sighting.isStale;
+  if (timing === 'scheduled')
+    return isSeen && sighting.report.along === undefined ? 'Off its route' : 'Signal lost';
   // A vehicle that is not yet on this route is still finishing its journey before.
   const isOnRoute = sighting ? sighting.report.along !== undefined : trip.stopTimes[0].passed;
   if (!isOnRoute) return 'On its way';
   const count = stopsAway(trip, call);
-  const isClose =
-    sighting && !sighting.isStale && call.along - sighting.report.along <= AT_STOP_METRES;
+  const isClose = isSeen && isAt(call, sighting.report);
   return count === 0 || (count === 1 && isClose) ? 'At your stop' : `${plural(count, 'stop')} away`;
 }
 

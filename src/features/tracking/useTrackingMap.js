@@ -1,27 +1,34 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { lineColours, lineOf } from '../../format/lineColours';
 import { MODES } from '../../format/modes';
 import { sentence } from '../../format/words';
 import { callsAhead } from '../trips/tripProgress';
+import { isAt } from './approach';
 
 const STOPS_IN_VIEW_AHEAD = 2;
 
 // The vehicle, the rider's stop and the way between them; failing that, whichever of them is known.
-function placesToShow({ trip, call, report }) {
+function placesToShow({ trip, call, reports }) {
   const ahead = callsAhead(trip);
   const toMyStop = ahead.slice(0, ahead.indexOf(call) + 1);
-  if (report)
-    return [report, ...(toMyStop.length > 0 ? toMyStop : ahead.slice(0, STOPS_IN_VIEW_AHEAD))];
-  return toMyStop.length > 0 ? toMyStop : trip.stopTimes;
+  if (toMyStop.length > 0) return [...reports, ...toMyStop];
+  return reports.length > 0 ? [...reports, ...ahead.slice(0, STOPS_IN_VIEW_AHEAD)] : trip.stopTimes;
+}
+
+// The marker glides from one report to the next, so the camera must hold both.
+function useLastTwo(report) {
+  const [reports, setReports] = useState([]);
+  if (reports[0] !== report) setReports(report ? [report, ...reports.slice(0, 1)] : []);
+  return reports;
 }
 
 // The props that draw a tracked trip on the map.
 export function useTrackingMap({ trip, call, sighting, isOver }) {
   const line = lineOf(trip);
   const colour = lineColours(line).fill;
-  const report = sighting?.report;
+  const reports = useLastTwo(sighting?.report);
   // The vehicle draws the line ahead of it in full colour, over this.
-  const kind = report || isOver ? 'faded' : 'solid';
+  const kind = sighting || isOver ? 'faded' : 'solid';
 
   const pins = useMemo(
     () =>
@@ -43,11 +50,13 @@ export function useTrackingMap({ trip, call, sighting, isOver }) {
       () => [{ polyline: trip.polyline, colour, kind }],
       [trip.polyline, colour, kind],
     ),
-    fit: useMemo(() => placesToShow({ trip, call, report }), [trip, call, report]),
+    fit: useMemo(() => placesToShow({ trip, call, reports }), [trip, call, reports]),
     vehicle: sighting && {
       ...sighting,
       line,
       polyline: trip.polyline,
+      // The marker must not lag behind "At your stop".
+      hurry: Boolean(call) && isAt(call, sighting.report),
       travelled: trip.stopTimes.findLast((stop) => stop.passed)?.along,
       label: sentence(`${MODES[trip.mode].name} ${trip.routeShortName} on the map`, sighting.tag),
     },
