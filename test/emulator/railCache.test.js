@@ -19,7 +19,8 @@ it('a thousand riders at one station, on four instances, cause one refresh a per
   }
   const riders = Array.from({ length: 1000 }, (_, rider) => instances[rider % instances.length]);
 
-  for (const [period, time] of ['10:05:00', '10:05:30'].entries()) {
+  // The second time is past the head start too, so that all four compete again.
+  for (const [period, time] of ['10:05:00', '10:05:35'].entries()) {
     railway.setTime(time);
     const answers = await pLimit(40).map(riders, ({ get }) =>
       get(`/stops/${STATIONS.B.id}/departures`),
