@@ -1,14 +1,16 @@
 import { LRUCache } from 'lru-cache';
 import { parseInstant } from '../time/london.js';
+import { detach } from './csv.js';
 import { FeedError } from './download.js';
 import { eachXmlRecord, textAt } from './xml.js';
 
 // A national file repeats a few thousand times among 60,000, and most again in the next file.
-const instants = new LRUCache({ max: 30_000, memoMethod: (text) => parseInstant(text) });
+const instants = new LRUCache({ max: 30_000 });
 
 export function instantAt(element, ...names) {
   const text = textAt(element, ...names);
-  return (text && instants.memo(text)) || undefined;
+  if (text && !instants.has(text)) instants.set(detach(text), parseInstant(text));
+  return instants.get(text) || undefined;
 }
 
 /** An operator's or a stop's code, which publishers write in either case. */

@@ -3,7 +3,7 @@ import { MINUTE } from '../../time/london.js';
 import { POLL_SECONDS } from './limits.js';
 import { openSchedule } from './matching/schedule.js';
 import { createFeedReader } from './polling/feedReader.js';
-import { applyPoll, newStatus } from './polling/poll.js';
+import { applyPoll, newFleet, newStatus } from './polling/poll.js';
 import {
   attachJourneys,
   detachJourneys,
@@ -11,7 +11,6 @@ import {
   readHead,
   saveJourneys,
 } from './polling/savedFleet.js';
-import { createHistory } from './prediction/history.js';
 import { BUS_FEEDS } from './published/feedState.js';
 import { publishShards } from './published/publisher.js';
 import { STATUS_PATH } from './published/shards.js';
@@ -22,12 +21,7 @@ const LEASE_SECONDS = 90;
 /** The job that reads the national bus feeds and publishes what boards lay over the timetable. */
 export function createBusPoller({ store, clock, feeds, log, timetables, feedTimeoutSeconds = 10 }) {
   const readFeeds = createFeedReader({ feeds, clock, log, timeoutSeconds: feedTimeoutSeconds });
-  const fleet = {
-    schedule: undefined,
-    journeys: new Map(),
-    plates: new Map(),
-    history: createHistory(),
-  };
+  const fleet = newFleet();
   // Of the saved journeys that this instance last read or wrote.
   let revision = 0;
 

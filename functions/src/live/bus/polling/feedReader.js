@@ -15,8 +15,7 @@ const SIRI_EVERY_SECONDS = 30;
 const CANCELLATIONS_EVERY_SECONDS = MINUTE;
 // Polls start a second or two off the beat.
 const SLACK_SECONDS = 3;
-// Half of the time after which a feed counts as failed, unless the publisher asks for longer.
-const LONGEST_BACK_OFF = MINUTE;
+const LASTING_FAILURES = 10;
 const LONGEST_RETRY_AFTER = 5 * MINUTE;
 
 async function readZipped(feed, { timeoutSeconds, ending, maxBytes }, parse) {
@@ -39,10 +38,13 @@ const READERS = {
     parseSiriCancellations(downloadStream(feed, { ...limits, maxBytes: MAX_XML_BYTES })),
 };
 
+/** A first fault may be a blip. Waits stay short, so that a feed is soon seen to have recovered. */
 function backOffAfter({ status, retryAfter = 0 }, failures) {
-  if (!(status === 403 || status === 429 || status >= 500)) return 0;
-  const doubling = Math.min(LONGEST_BACK_OFF, POLL_SECONDS * 2 ** (failures - 1)) - SLACK_SECONDS;
-  return Math.max(doubling, Math.min(retryAfter, LONGEST_RETRY_AFTER));
+  if (status === 404) return 0;
+  const isRefusal = status === 403 || status === 429;
+  let polls = failures === 1 && !isRefusal ? 1 : 2;
+  if (failures >= LASTING_FAILURES) polls = 4;
+  return Math.max(polls * POLL_SECONDS - SLACK_SECONDS, Math.min(retryAfter, LONGEST_RETRY_AFTER));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { updateForecasts } from '../prediction/forecasts.js';
+import { createHistory } from '../prediction/history.js';
 import { POSITION_FEEDS, areaOf } from '../published/feedState.js';
 import { notePlates } from '../published/plates.js';
 import { applyCancellations } from '../tracking/cancellations.js';
@@ -6,6 +7,14 @@ import { forgetOldJourneys } from '../tracking/journeys.js';
 import { applyReports, usableReports } from '../tracking/reports.js';
 
 const AREA_CODE = /^\d{3}$/;
+
+/** What the poller holds in memory. */
+export const newFleet = () => ({
+  schedule: undefined,
+  journeys: new Map(),
+  plates: new Map(),
+  history: createHistory(),
+});
 
 export const newStatus = () => ({ feeds: {}, areas: {}, shards: {} });
 

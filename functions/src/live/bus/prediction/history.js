@@ -94,6 +94,7 @@ export function createHistory() {
       }
     },
 
+    /** Writes the changed pages that have waited longest, and gives their number. */
     async save(store, now) {
       const due = [...pages.values()]
         .filter((page) => page.changed)
@@ -106,6 +107,7 @@ export function createHistory() {
         ]),
       );
       for (const page of due) Object.assign(page, { savedAt: now, changed: false });
+      return due.length;
     },
   };
 }

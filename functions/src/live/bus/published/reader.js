@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { decodePack, readParts } from '../../../store/packs.js';
 import { POLL_SECONDS } from '../limits.js';
 import { PLATES_SHARD, STATUS_PATH, shardPath } from './shards.js';
@@ -5,6 +6,8 @@ import { openSnapshot } from './snapshot.js';
 
 // How soon to look again when a poll is overdue or the store did not answer.
 const RETRY_SECONDS = 3;
+// Firestore's client retries for a minute before it gives up, and a rider waits 10 seconds.
+const PATIENCE_MS = 2000;
 
 /** A value that is loaded when its last load said it would be due, and kept if a load fails. */
 function whenDue({ clock, log }, load) {
@@ -14,7 +17,7 @@ function whenDue({ clock, log }, load) {
 
   async function refresh() {
     try {
-      value = await load(value);
+      value = await pTimeout(load(value), { milliseconds: value.status ? PATIENCE_MS : Infinity });
     } catch (error) {
       log.warn('Live bus times could not be read', { cause: error.message });
     }

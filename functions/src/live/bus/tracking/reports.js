@@ -1,4 +1,5 @@
 // Decides which journey each report belongs to, and moves that journey's track.
+import { detach } from '../../../feeds/csv.js';
 import { inBritain } from '../../../geo/coverage.js';
 import { metresBetween } from '../../../geo/distance.js';
 import { MINUTE } from '../../../time/london.js';
@@ -96,7 +97,7 @@ function follow(fleet, claims, journey, report) {
   let track = tracks.find(({ vehicle }) => vehicle === report.vehicle);
   if (!track) {
     if (tracks.length === MAX_CLAIMANTS) tracks.pop();
-    track = newTrack(report.vehicle);
+    track = newTrack(report.vehicle && detach(report.vehicle));
     tracks.push(track);
     addClaim(claims, journey, track);
   }

@@ -10,6 +10,7 @@ import {
   headsBackwards,
   moveCost,
   reachIn,
+  scheduledAt,
   timingCost,
 } from './plausibility.js';
 
@@ -24,6 +25,7 @@ const CIRCLE_BACK_METRES = 400;
 // A stray report or two in quick succession is noise, not a diversion.
 const ASTRAY_AFTER_SECONDS = 45;
 const HEADING_SECONDS = 5 * 60;
+const EARLIEST_START_SECONDS = 10 * 60;
 const EARLIEST_FINISH_SECONDS = 5 * 60;
 
 export const newTrack = (vehicle) => ({
@@ -126,11 +128,15 @@ function nextPlace(track, run, report) {
 function forwardMove(run, previous, report) {
   if (!previous || metresBetween(previous, report) < NOISE_METRES) return undefined;
   const seconds = report.at - previous.at;
-  const ends = placesNear(run.path, report).filter((to) => canBeAt(run, to, report.at));
+  const ends = placesNear(run.path, report);
+  const leftEarly = (from) =>
+    from.along > LAYOVER_METRES &&
+    scheduledAt(run, from.along) - previous.at <= EARLIEST_START_SECONDS;
   const moves = placesNear(run.path, previous).flatMap((from) =>
     ends
       .filter((to) => to.along - from.along >= NOISE_METRES)
       .filter((to) => canMove(run, from.along, to.along, seconds))
+      .filter((to) => canBeAt(run, to, report.at) || leftEarly(from))
       .map((to) => ({ from, to })),
   );
   return cheapest(
