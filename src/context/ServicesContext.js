@@ -21,7 +21,8 @@ export function ServicesProvider({ services, children }) {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const onRecovery = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
+    const onRecovery = () =>
+      queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
     return watchConnection({ api: all.api, connection: all.connection, onRecovery });
   }, [all, queryClient]);
 

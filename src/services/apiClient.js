@@ -1,4 +1,4 @@
-import { AxiosError, create, isCancel } from 'axios';
+import { create, isCancel } from 'axios';
 import { bodyToSend, paramsToSend } from './coarsePositions';
 
 const TIMEOUT_MS = 10_000;
@@ -24,7 +24,6 @@ export function createApiClient({ serverUrl, serverClock, connection }) {
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
     validateStatus: () => true,
-    transitional: { clarifyTimeoutError: true },
   });
 
   function unreachable() {
@@ -34,10 +33,13 @@ export function createApiClient({ serverUrl, serverClock, connection }) {
 
   async function call(path, request) {
     const correctClock = serverClock.startTiming();
+    const sentAt = performance.now();
     const url = (FUNCTION_OF_PATH[path] ?? '/api') + path;
     const response = await http.request({ url, ...request }).catch((error) => {
       if (isCancel(error)) throw error;
-      throw error.code === AxiosError.ETIMEDOUT ? new ApiError('failed') : unreachable();
+      // Android reports a time-out as an ordinary network error, so only the wait tells them apart.
+      const hasTimedOut = performance.now() - sentAt > TIMEOUT_MS * 0.95;
+      throw hasTimedOut ? new ApiError('failed') : unreachable();
     });
 
     // A Wi-Fi sign-in page answers in the server's place.

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { aBoard, aDeparture, aRoute, aStop, aTrip, anAlert, at } from './fixtures';
 
 const LATENCY_MS = 20;
@@ -84,7 +85,7 @@ export function createFixtureServer(overrides) {
 
     finish(result) {
       if (!result) return this.onerror();
-      if (result === NEVER) return this.ontimeout();
+      if (result === NEVER) return Platform.OS === 'android' ? this.onerror() : this.ontimeout();
       this.status = result.status;
       this.responseText =
         typeof result.body === 'object' ? JSON.stringify(result.body) : (result.body ?? '');

@@ -11,7 +11,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-// Metro bundles the sheet's source. Its compiled build loads every native module that React Native has.
+// Metro bundles these two from source. Jest would take compiled builds, which behave differently.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
 const MAP_MODULES = [
@@ -33,6 +36,14 @@ for (const name of MAP_MODULES) {
     {},
     { get: (methods, method) => (methods[method] ??= jest.fn(() => ({ remove() {} }))) },
   );
+}
+
+// Android's date and time dialogs, which are dismissed unless a test answers for the rider.
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${name}Picker`] = {
+    open: jest.fn(async () => ({ action: 'dismissedAction' })),
+    dismiss: jest.fn(async () => true),
+  };
 }
 
 // axios looks for this once, as it loads. Each test then puts its own fixture server here.
