@@ -8,14 +8,24 @@ export const FORMAT_VERSION = 1;
 
 const stores = [];
 
-const storage = createJSONStorage(() => ({
-  getItem: (key) => AsyncStorage.getItem(key),
-  removeItem: (key) => AsyncStorage.removeItem(key),
-  setItem: (key, text) =>
-    AsyncStorage.setItem(key, text).catch(() =>
-      showToast("Couldn't save. Your phone's storage may be full"),
-    ),
-}));
+// A store that could not be read starts empty, and saving that would wipe what is still on the device.
+const unreadKeys = new Set();
+
+async function getItem(key) {
+  unreadKeys.add(key);
+  const text = await AsyncStorage.getItem(key);
+  unreadKeys.delete(key);
+  return text;
+}
+
+function setItem(key, text) {
+  if (unreadKeys.has(key)) return showToast("Couldn't save. Close Stopside and open it again");
+  return AsyncStorage.setItem(key, text).catch(() =>
+    showToast("Couldn't save. Your phone's storage may be full"),
+  );
+}
+
+const storage = createJSONStorage(() => ({ ...AsyncStorage, getItem, setItem }));
 
 // A zustand store kept on the device. Each field is a zod schema whose `.catch()` gives its default,
 // so a field that is missing or damaged costs no other.

@@ -5,7 +5,6 @@ import { useNow } from '../../hooks/useNow';
 import { emptyBoardWords, FEED_WORDS } from '../departures/boardWords';
 import { DepartureRow } from '../departures/DepartureRow';
 import { currentDepartures } from '../departures/departureState';
-import { useOpenDeparture } from '../departures/useOpenDeparture';
 import { CARD_DEPARTURES } from './lastBoardsStore';
 
 // Slower than a board's tick, as fifty cards may be counting.
@@ -19,9 +18,8 @@ function Remark({ colour = colours.muted, children }) {
   );
 }
 
-export function CardDepartures({ board, problem }) {
+export function CardDepartures({ board, problem, onOpen }) {
   const now = useNow(TICK_MS);
-  const openDeparture = useOpenDeparture();
   const rows = currentDepartures(board?.departures ?? [], now).slice(0, CARD_DEPARTURES);
 
   if (rows.length === 0) {
@@ -43,7 +41,7 @@ export function CardDepartures({ board, problem }) {
           stopMode={board.stop.mode}
           badgeWidth={badgeWidth}
           small
-          onPress={openDeparture}
+          onPress={onOpen}
         />
       ))}
       {board.feed === 'failed' && !problem && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Card, ListRow, MODE_ICONS, Notice } from '../../components';
@@ -10,6 +10,7 @@ import { sentence } from '../../format/words';
 import { haptics } from '../../services/haptics';
 import { AlertMark } from '../alerts/AlertMark';
 import { describeStop, STOP_GONE } from '../departures/boardWords';
+import { useOpenDeparture } from '../departures/useOpenDeparture';
 import { CardDepartures } from './CardDepartures';
 import { removeWithUndo } from './favouriteActions';
 import { moveFavourite } from './favouritesStore';
@@ -48,10 +49,16 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, count, pro
   const navigation = useNavigation();
   const board = useLastBoard(favourite.stopId);
   const isGone = useLastBoards(({ goneStopIds }) => goneStopIds.includes(favourite.stopId));
+  const openDeparture = useOpenDeparture();
+  const [isSwiping, setIsSwiping] = useState(false);
   const drag = useReorderableDrag();
   const name = board?.stop.name ?? favourite.stopName;
   const description = board && describeStop(board.stop);
   const remove = () => removeWithUndo(favourite);
+
+  // Letting go of a swipe is not a tap on whatever is under the finger.
+  const unlessSwiping = (action) => (value) => isSwiping || action(value);
+  const openStop = () => navigation.navigate('StopBoard', { stopId: favourite.stopId });
 
   function pickUp() {
     haptics.tap();
@@ -59,7 +66,7 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, count, pro
   }
 
   return (
-    <SwipeToRemove onRemove={remove}>
+    <SwipeToRemove onSwiping={setIsSwiping} onRemove={remove}>
       <Card testID="favourite" style={styles.card}>
         <View style={styles.header}>
           <ListRow
@@ -68,8 +75,8 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, count, pro
             subtitle={description}
             label={sentence(name, description, board?.alertSeverity && 'has a service alert')}
             trailing={board?.alertSeverity && <AlertMark severity={board.alertSeverity} />}
-            onPress={() => navigation.navigate('StopBoard', { stopId: favourite.stopId })}
-            onLongPress={pickUp}
+            onPress={unlessSwiping(openStop)}
+            onLongPress={unlessSwiping(pickUp)}
             style={styles.stop}
             {...spokenActions(favourite, count)}
           />
@@ -92,7 +99,7 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, count, pro
           />
         ) : (
           <View style={styles.departures}>
-            <CardDepartures board={board} problem={problem} />
+            <CardDepartures board={board} problem={problem} onOpen={unlessSwiping(openDeparture)} />
           </View>
         )}
       </Card>

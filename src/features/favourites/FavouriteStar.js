@@ -19,6 +19,7 @@ export function FavouriteStar({ stop }) {
     <IconButton
       icon={Star}
       label="Add to favourites"
+      colour={colours.muted}
       onPress={() => star(stop, serverClock.now())}
     />
   );

@@ -18,12 +18,14 @@ function renderUnderside() {
   );
 }
 
-export function SwipeToRemove({ onRemove, children }) {
+export function SwipeToRemove({ onSwiping, onRemove, children }) {
   return (
     <Swipeable
       renderRightActions={renderUnderside}
       rightThreshold={REMOVE_AFTER}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={onRemove}
     >
       {children}

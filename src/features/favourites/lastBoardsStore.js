@@ -40,7 +40,7 @@ export function keepBoard({ alerts, alertFeed, ...board }, now) {
 }
 
 function asTimetabled({ expectedTime, liveUntil, stopsAway, note, ...departure }) {
-  return { ...departure, isRealtime: false };
+  return { ...departure, isRealtime: false, keepUntil: departure.scheduledTime };
 }
 
 // A card brings three rows. Later ones from a fuller board still serve as a timetable when offline.
@@ -61,7 +61,9 @@ function withLaterRows(card, held) {
   };
 }
 
-export function keepCards({ boards, missing, updatedAt }, now) {
+export function keepCards({ stopIds, boards, updatedAt }, now) {
+  // A stop that has been merged into another comes back under that one's id, so it is gone too.
+  const missing = stopIds.filter((stopId) => !boardOf({ boards }, stopId));
   const saved = useLastBoards.getState();
   store(
     boards.map((card) => withLaterRows({ ...card, updatedAt }, boardOf(saved, card.stop.id))),

@@ -17,8 +17,8 @@ export function useFavouriteBoards() {
 
   const { data, updatedAt } = query;
   useEffect(() => {
-    if (data) keepCards({ ...data, updatedAt }, serverClock.now());
-  }, [data, updatedAt, serverClock]);
+    if (data) keepCards({ stopIds, boards: data.boards, updatedAt }, serverClock.now());
+  }, [stopIds, data, updatedAt, serverClock]);
 
   const boards = useLastBoards((saved) => saved.boards).filter(({ stop }) =>
     stopIds.includes(stop.id),

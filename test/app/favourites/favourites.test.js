@@ -75,6 +75,18 @@ test('a star that could not be saved says so', async () => {
   expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
 });
 
+test('favourites that could not be read are never written over', async () => {
+  const app = await openApp({ saved: saving(numbered(2)) });
+  const read = AsyncStorage.getItem.getMockImplementation();
+  const failing = (key) =>
+    key === 'stopside.favourites' ? Promise.reject(new Error('busy')) : read(key);
+  await AsyncStorage.getItem.withImplementation(failing, () => app.restart('/stops/450010001'));
+
+  await press('Add to favourites');
+  expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+  expect(await storedIds()).toEqual(['stop0', 'stop1']);
+});
+
 test('fifty cards load in one call', async () => {
   const { server } = await openApp({ link: '/favourites', saved: saving(numbered(50)) });
   expect(
