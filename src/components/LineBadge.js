@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../config/theme';
 import { lineColours } from '../format/lineColours';
 import { ModeIcon } from './ModeIcon';
@@ -16,13 +16,14 @@ export function badgeWidthFor(names) {
 
 export function LineBadge({ line, small, width, withIcon, maxFontSizeMultiplier = 2 }) {
   const { fill, text } = lineColours(line);
-  const isSqueezed = Boolean(width) && isWordy(line.name);
+  const textScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
+  const isSqueezed = Boolean(width) && line.name?.length > 9;
   return (
     <View
       style={[
         styles.badge,
         small && styles.small,
-        width && { width, paddingHorizontal: space.xxs },
+        width && { width: width * textScale, paddingHorizontal: space.xxs },
         { backgroundColor: fill },
       ]}
     >
@@ -31,13 +32,13 @@ export function LineBadge({ line, small, width, withIcon, maxFontSizeMultiplier 
       )}
       {Boolean(line.name) && (
         <Text
-          variant={small || isWordy(line.name) ? 'detail' : 'heading'}
+          variant={small || line.name.length > 3 ? 'detail' : 'heading'}
           weight="bold"
           colour={text}
           centred
           maxFontSizeMultiplier={maxFontSizeMultiplier}
-          numberOfLines={isSqueezed ? 3 : 1}
-          style={[styles.name, isSqueezed && line.name.length > 9 && styles.squeezed]}
+          numberOfLines={width ? 3 : 2}
+          style={[styles.name, isSqueezed && styles.squeezed]}
         >
           {line.name}
         </Text>

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../config/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -16,10 +17,12 @@ export function ListRow({
   style,
   ...props
 }) {
+  // With large text, the words need the icon's room.
+  const hasIcon = !useHasLargeText() && icon;
   const Frame = props.onPress ? Tappable : View;
   return (
     <Frame style={[styles.row, style]} {...props}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {hasIcon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text
           variant="heading"

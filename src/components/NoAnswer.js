@@ -26,7 +26,7 @@ export function NoAnswer({ query, subject = 'departures' }) {
       icon={CircleAlert}
       tone="warning"
       title={`Couldn't load ${subject}`}
-      text="The signal may be weak, or the fault may be ours."
+      text="Check your signal, then try again."
       action={{ label: 'Retry', onPress: query.refetch, busy: query.isFetching }}
     />
   );

@@ -8,8 +8,38 @@ import { Text } from './Text';
 // Headers do not scroll, so their text grows less than the content's.
 const HEADER_TEXT_SCALE = 1.4;
 
+function Subtitle({ icon: Icon, text }) {
+  return (
+    <View style={styles.subtitle}>
+      {Icon && (
+        <View>
+          <Icon size={15} color={colours.action} />
+        </View>
+      )}
+      <Text
+        variant="detail"
+        colour={colours.muted}
+        maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+        style={styles.body}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 // A screen pushed on the stack. `below` is a part of the header under its title, such as filters.
-export function Screen({ title, subtitle, leading, actions, below, footer, white, children }) {
+export function Screen({
+  title,
+  subtitle,
+  subtitleIcon,
+  leading,
+  actions,
+  below,
+  footer,
+  white,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, white && styles.white, { paddingBottom: insets.bottom }]}>
@@ -21,15 +51,7 @@ export function Screen({ title, subtitle, leading, actions, below, footer, white
             <Text role="heading" variant="title" maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
               {title}
             </Text>
-            {Boolean(subtitle) && (
-              <Text
-                variant="detail"
-                colour={colours.muted}
-                maxFontSizeMultiplier={HEADER_TEXT_SCALE}
-              >
-                {subtitle}
-              </Text>
-            )}
+            {Boolean(subtitle) && <Subtitle icon={subtitleIcon} text={subtitle} />}
           </View>
           {actions}
         </View>
@@ -79,5 +101,6 @@ const styles = StyleSheet.create({
   },
   tabBar: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
   titles: { flex: 1, paddingHorizontal: space.sm, gap: 1 },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   body: { flex: 1 },
 });

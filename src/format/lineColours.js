@@ -8,19 +8,19 @@ const BLACK = '#000000';
 
 // Neighbours differ in hue, so that lines 1, 2 and 3 at one stop never look alike.
 const PALETTE = [
-  '#1D5FBF',
-  '#B8326B',
-  '#0B7A75',
-  '#6B46C1',
-  '#B45309',
+  '#6D3FD6',
+  '#C2410C',
   '#27477A',
   '#4D7C0F',
-  '#9C2FA0',
+  '#A21CAF',
   '#0E7490',
-  '#8C3B2E',
+  '#9F1239',
   '#4F46E5',
-  '#166534',
-  '#7A5C12',
+  '#047857',
+  '#86408F',
+  '#1D5FBF',
+  '#C2255C',
+  '#0B7A75',
 ];
 
 function paletteColour(name) {

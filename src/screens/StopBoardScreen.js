@@ -1,12 +1,13 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
-import { EmptyState, NoAnswer, Screen } from '../components';
+import { EmptyState, MODE_ICONS, NoAnswer, Screen } from '../components';
 import { AdSlot } from '../features/ads/AdSlot';
 import { BoardAlertsButton } from '../features/alerts/BoardAlertsButton';
 import { BoardFilters } from '../features/departures/BoardFilters';
 import { BoardRows } from '../features/departures/BoardRows';
 import { describeStop, STOP_GONE } from '../features/departures/boardWords';
 import { useBoard } from '../features/departures/useBoard';
+import { useListedStop } from '../features/departures/useListedStop';
 import { FavouriteStar } from '../features/favourites/FavouriteStar';
 
 function BoardBody({ query, onSearch }) {
@@ -28,25 +29,29 @@ function StopBoard({ stopId, navigation }) {
   const query = useBoard(stopId, filter);
   const board = query.latest;
 
-  const header = board && {
-    title: board.stop.name,
-    subtitle: describeStop(board.stop),
+  const listedStop = useListedStop(stopId);
+  const stop = board?.stop ?? listedStop;
+
+  const header = stop && {
+    title: stop.name,
+    subtitle: describeStop(stop),
+    subtitleIcon: MODE_ICONS[stop.mode],
     actions: (
       <>
         <BoardAlertsButton
-          stopId={board.stop.id}
-          alerts={board.alerts}
-          feed={board.alertFeed ?? 'failed'}
+          stopId={stop.id}
+          alerts={board?.alerts}
+          feed={query.problem ? 'failed' : board?.alertFeed}
         />
-        <FavouriteStar stop={board.stop} />
+        <FavouriteStar stop={stop} />
       </>
     ),
-    below: (
+    below: board && (
       <BoardFilters
         board={board}
         filter={filter}
         onFilter={setFilter}
-        onCrossRoad={(stop) => navigation.setParams({ stopId: stop.id })}
+        onCrossRoad={(opposite) => navigation.setParams({ stopId: opposite.id })}
       />
     ),
   };

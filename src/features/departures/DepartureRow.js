@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineBadge, Tappable, Text } from '../../components';
 import { colours, space } from '../../config/theme';
 import { lineOf } from '../../format/lineColours';
@@ -8,12 +8,15 @@ import { AlertMark } from '../alerts/AlertMark';
 import { DepartureTime } from './DepartureTime';
 import { departureSentence, detailParts } from './departureWords';
 
+// A wider badge, such as a train operator's on a small phone, would squeeze the destination.
+const MAX_BADGE_SHARE = 0.225;
+
 const TONE_COLOURS = { strong: colours.ink, warning: colours.warning, severe: colours.severe };
 
 function Detail({ parts }) {
   if (parts.length === 0) return null;
   return (
-    <Text variant="detail" colour={colours.muted}>
+    <Text variant="detail" colour={colours.muted} style={styles.shrinks}>
       {parts.map(({ text, tone }, index) => (
         <Fragment key={text}>
           {index > 0 && ' · '}
@@ -30,10 +33,34 @@ function Detail({ parts }) {
   );
 }
 
+function Destination({ state: { departure, status }, small }) {
+  const isCancelled = status === 'cancelled';
+  return (
+    <View style={styles.destination}>
+      <Text
+        variant={small ? 'body' : 'heading'}
+        weight="medium"
+        colour={isCancelled ? colours.muted : colours.ink}
+        style={[styles.shrinks, isCancelled && styles.struck]}
+      >
+        {departure.headsign}
+      </Text>
+      {departure.alertSeverity && (
+        <View>
+          <AlertMark severity={departure.alertSeverity} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+// `small` is for a row in a card.
 export function DepartureRow({ state, stopMode, badgeWidth, small, onPress }) {
   const { departure, status } = state;
   const isStacked = useHasLargeText();
-  const isCancelled = status === 'cancelled';
+  const width = useWindowDimensions().width - (small ? 2 * space.lg : 0);
+  const isBadgeBelow = !isStacked && badgeWidth > width * MAX_BADGE_SHARE;
+  const line = lineOf(departure);
   const Frame = onPress ? Tappable : View;
   const asButton = onPress && {
     label: departureSentence(state, stopMode),
@@ -43,46 +70,47 @@ export function DepartureRow({ state, stopMode, badgeWidth, small, onPress }) {
   return (
     <Frame
       testID="departure"
-      style={[styles.row, small && styles.small, isStacked && styles.stacked]}
+      style={[styles.row, small && !isStacked && styles.small]}
       {...asButton}
     >
-      <LineBadge
-        line={lineOf(departure)}
-        small={small}
-        width={isStacked ? undefined : badgeWidth}
-      />
-      <View style={isStacked ? styles.stackedWords : styles.words}>
-        <View style={styles.destination}>
-          <Text
-            variant={small ? 'body' : 'heading'}
-            weight="medium"
-            colour={isCancelled ? colours.muted : colours.ink}
-            style={[styles.headsign, isCancelled && styles.struck]}
-          >
-            {departure.headsign}
-          </Text>
-          {departure.alertSeverity && <AlertMark severity={departure.alertSeverity} />}
+      <View testID={departure.tripId} style={isStacked ? styles.stacked : styles.sideBySide}>
+        {!isBadgeBelow && (
+          <LineBadge line={line} small={small} width={isStacked ? undefined : badgeWidth} />
+        )}
+        <View style={[styles.words, isStacked ? styles.wide : styles.fills]}>
+          <Destination state={state} small={small} />
+          <View style={styles.details}>
+            {isBadgeBelow && <LineBadge line={line} small />}
+            <Detail parts={detailParts(state, stopMode)} />
+          </View>
         </View>
-        <Detail parts={detailParts(state, stopMode)} />
+        <DepartureTime state={state} size={small ? 'small' : 'row'} inline={isStacked} />
       </View>
-      <DepartureTime state={state} size={small ? 'small' : 'row'} inline={isStacked} />
+      {Boolean(departure.remark) && (
+        <Text variant="detail" colour={status === 'cancelled' ? colours.muted : colours.warning}>
+          {departure.remark}
+        </Text>
+      )}
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-  },
+  row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 10 },
   small: { paddingVertical: 6 },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs },
-  words: { flex: 1, gap: space.xxs },
-  stackedWords: { alignSelf: 'stretch' },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { gap: space.xxs },
+  stacked: { alignItems: 'flex-start' },
+  wide: { alignSelf: 'stretch' },
+  fills: { flex: 1 },
+  shrinks: { flexShrink: 1 },
   destination: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  headsign: { flexShrink: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: space.xxs,
+  },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,7 @@
 import { MODES } from '../../format/modes';
 import { clockTimeAndDay, MINUTE_MS, toMs } from '../../format/time';
 import { dotted } from '../../format/words';
+import { isInForce } from '../alerts/alertPeriods';
 
 // An empty board speaks for the next 2 hours only while it is fresh.
 const FRESH_MS = 2 * MINUTE_MS;
@@ -11,16 +12,33 @@ export const FEED_WORDS = { failed: 'Live times are down', none: 'No live times 
 
 export const STOP_GONE = 'This stop no longer exists';
 
-export function describeStop({ indicator, mode, locality }) {
-  return dotted(indicator ? MODES[mode].name : MODES[mode].place, indicator, locality);
+export function describeStop({ name, indicator, mode, locality }) {
+  const kind = indicator ? MODES[mode].name : MODES[mode].place;
+  return dotted(kind, indicator, !name.startsWith(locality) && locality);
+}
+
+// A card carries only the worst severity, and a whole board the alerts themselves.
+function isDisrupted({ alertSeverity, alerts = [] }, now) {
+  const inForce = alerts.filter((alert) => isInForce(alert, now)).map(({ severity }) => severity);
+  return [alertSeverity, ...inForce].includes('severe');
 }
 
 // What to say of a board that has no row left to show.
-export function emptyBoardWords({ departures, next, updatedAt }, now) {
-  if (departures.length > 0) return OUT_OF_DATE;
-  const isFresh = now - updatedAt <= FRESH_MS;
+export function emptyBoardWords(board, now) {
+  const { stop, departures, feed, next, updatedAt } = board;
   const isNextAhead = toMs(next?.scheduledTime) > now;
   const nextText = isNextAhead ? `Next: ${clockTimeAndDay(next.scheduledTime, now)}` : undefined;
-  if (isFresh) return { title: 'No departures in the next 2 hours', nextText };
-  return nextText ? { title: 'No departures for now', nextText } : OUT_OF_DATE;
+  const isFresh = now - updatedAt <= FRESH_MS;
+  if (departures.length > 0 || !(isFresh || nextText)) return OUT_OF_DATE;
+
+  // A station's feed can withdraw timetabled trains, and then the timetable's next one is no promise.
+  if (['train', 'tram'].includes(MODES[stop.mode].vehicle)) {
+    if (isDisrupted(board, now))
+      return { title: 'Severe disruption: no departures listed', isInDoubt: true };
+    if (feed === 'failed') return { title: "Can't confirm departures just now", isInDoubt: true };
+  }
+  return {
+    title: isFresh ? 'No departures in the next 2 hours' : 'No departures for now',
+    nextText,
+  };
 }

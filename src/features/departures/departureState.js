@@ -3,21 +3,20 @@ import { toMs } from '../../format/time';
 
 export const DELAYED = { value: 'Delayed', text: 'Delayed', spoken: 'delayed' };
 
-// A prediction can lapse between two fetches, so the server's rule for a lost signal is applied here too.
+// A prediction can lapse between two fetches, so the server's rule for a late vehicle is applied here too.
+// The other two notes are the app's own: it cannot tell whether the vehicle or the phone went quiet.
 function noteAt(departure, hasLapsed, now) {
   if (!hasLapsed) return departure.note;
   if (!departure.scheduledTime) return 'last_known';
   if (departure.status === 'delayed') return 'signal_lost';
-  return toMs(departure.scheduledTime) < now ? 'no_signal' : undefined;
+  return toMs(departure.scheduledTime) < now ? 'may_have_left' : undefined;
 }
 
 // A countdown is a promise that the vehicle is coming. Where none can be made, the row gives a clock time.
 function readingOf({ status, note, time }, now) {
-  if (status === 'cancelled' || note === 'signal_lost' || note === 'last_known')
-    return asClockTime(time);
   if (note === 'delay_unknown') return DELAYED;
-  if (note === 'no_signal' && time < now) return asClockTime(time);
-  return countdown(time, now);
+  const isInDoubt = note === 'no_signal' ? time < now : Boolean(note);
+  return status === 'cancelled' || isInDoubt ? asClockTime(time) : countdown(time, now);
 }
 
 // What may truthfully be said of a Departure at this moment, however long ago it was fetched.

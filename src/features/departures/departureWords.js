@@ -19,14 +19,18 @@ function platformPart({ platform, platformChanged, mode }) {
 function signalPart({ note, departure }) {
   if (note === 'signal_lost') return warning('Running late, signal lost');
   if (note === 'no_signal') return warning(`No signal from this ${MODES[departure.mode].vehicle}`);
+  if (note === 'may_have_left') return warning('May have left');
   return note === 'last_known' && warning('Last known time');
 }
 
-function latenessPart({ note, time, departure: { scheduledTime } }) {
+// A train is known by its timetabled time, so its row gives that even when it is punctual.
+function timetabledPart({ note, time, reading, departure: { scheduledTime, mode } }) {
   const isLate = note === 'delay_unknown' || time - toMs(scheduledTime) >= NOTICEABLY_LATE_MS;
-  if (!isLate || !scheduledTime) return undefined;
+  if (!scheduledTime || !(isLate || mode === 'rail')) return undefined;
   const timetabled = clockTime(scheduledTime);
-  return { ...warning(`Was ${timetabled}`), spoken: `timetabled for ${timetabled}` };
+  const spoken = `timetabled for ${timetabled}`;
+  if (isLate) return { ...warning(`Was ${timetabled}`), spoken };
+  return reading.text !== timetabled && { text: timetabled, tone: 'strong', spoken };
 }
 
 function closenessPart({ status, departure: { stopsAway } }) {
@@ -43,21 +47,21 @@ function nextOfLinePart({ nextOfLine, routeShortName, mode }) {
   return nextOfLine && { text: `Next ${what} at ${clockTime(nextOfLine)}`, tone: 'strong' };
 }
 
-// The parts of a row's one extra line, with what matters most to a rider first.
+// The words under a row's destination, with what matters most to a rider first.
 export function detailParts(state, stopMode) {
   const { departure } = state;
   const isReplacement = stopMode === 'rail' && departure.mode === 'bus';
   const parts =
     state.status === 'cancelled'
-      ? [nextOfLinePart(departure), plain(departure.remark)]
+      ? [nextOfLinePart(departure)]
       : [
           departure.mayNotStop && { text: 'May not stop here', tone: 'severe' },
           isReplacement && warning('Replacement bus'),
+          timetabledPart(state),
           platformPart(departure),
           plain(departure.direction),
           signalPart(state),
-          latenessPart(state),
-          plain(departure.remark) || (!departure.mayNotStop && closenessPart(state)),
+          !departure.mayNotStop && closenessPart(state),
         ];
   return parts.filter(Boolean);
 }
@@ -78,6 +82,7 @@ export function departureSentence(state, stopMode) {
     reading.spoken,
     status !== 'cancelled' && status,
     ...detailParts(state, stopMode).map((part) => part.spoken ?? part.text),
+    departure.remark,
     departure.alertSeverity && 'has a service alert',
   );
 }

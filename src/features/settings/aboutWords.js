@@ -1,7 +1,7 @@
 export const PRIVACY = [
   'Stopside collects no personal data. It has no accounts and no analytics.',
   'Your favourites, settings and journeys are kept on this phone only.',
-  'To find stops and plan journeys, the app sends your position, rounded to about 100 metres, and what you search for. Our server uses them to answer, and stores neither.',
+  'To show times and plan journeys, the app sends the stops and places that you ask about, and your position rounded to about 100 metres. Our server uses them to answer, and keeps no record of who asked.',
   'If you turn on alert notifications, we keep an anonymous token and the codes of your favourite stops. Turning them off deletes both.',
 ];
 

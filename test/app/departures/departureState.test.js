@@ -36,6 +36,12 @@ test('a late bus whose prediction lapses stays, with its timetabled time and no 
   expect(currentDepartures([late], NOW + 541_000)).toEqual([]);
 });
 
+test('a punctual bus whose prediction lapses is not called due after its time', () => {
+  expect(said(aLiveDeparture({ due: 100 }), 121)).toBe(
+    'Bus 12 to Roundhay Park, at 09:01, scheduled, May have left',
+  );
+});
+
 test('going stale never undoes a cancellation', () => {
   const cancelled = aLiveDeparture({
     ...TRAIN,
@@ -53,6 +59,15 @@ test('a bus that never reported is not called due after its time', () => {
   );
   expect(said(silent, 150)).toBe(
     'Bus 12 to Roundhay Park, at 09:02, scheduled, No signal from this bus',
+  );
+});
+
+test('a punctual train gives its timetabled time, once', () => {
+  expect(said(aLiveDeparture(TRAIN))).toBe(
+    'Northern train to York, in 10 minutes, live, timetabled for 09:10',
+  );
+  expect(said(aLiveDeparture({ ...TRAIN, due: 3600 }))).toBe(
+    'Northern train to York, at 10:00, live',
   );
 });
 
