@@ -18,7 +18,7 @@ async function planTo(page, name) {
 
 /** Starts guidance along a direct, tracked bus ride, and walks the rider to its stop. */
 async function waitForBus({ app, page, town }) {
-  const bus = await town.stageBus({ dueIn: 420, line: '1' });
+  const bus = await town.stageBus({ dueIn: 240, line: '1' });
   const { trip } = await town.get(`/trips/${bus.tripId}`);
   await app.open('/plan');
   const itineraries = await planTo(page, trip.stopTimes.at(-2).name);
@@ -60,23 +60,34 @@ test('check 8: planner results', async ({ app, page }) => {
 
 test('check 9: alighting reminder', async ({ app, page, town }) => {
   const ride = await waitForBus({ app, page, town });
-  await town.passStop({ tripId: ride.tripId, seq: ride.fromSeq });
-  const riding = instruction(page, new RegExp(`^Ride \\d+ stops?, get off at ${ride.toName}`));
+
+  // In short skips, each heard by the app. In a long one its clock and the server's part company.
+  async function runUntilPast(seq) {
+    for (let hasPassed = false; !hasPassed;) {
+      const heard = page.waitForResponse(`**/trips/${ride.tripId}`);
+      await town.wait(20);
+      hasPassed = (await (await heard).json()).trip.stopTimes[seq].passed;
+    }
+  }
+
+  await runUntilPast(ride.fromSeq);
+  const riding = instruction(page, `Ride ${ride.stopCount} stops, get off at ${ride.toName}`);
   await expect(riding).toBeVisible();
   await expect(page.getByText(/Sample advert/)).toBeHidden();
-
   await page.reload();
   await expect(riding).toBeVisible();
-  await town.reachStop({ tripId: ride.tripId, seq: ride.toSeq - 3 });
-  await expect(instruction(page, /^Ride [34] stops/)).toBeVisible();
-  await expect(app.notifications).toHaveCount(0);
   await app.expectAccessible();
 
-  await town.reachStop({ tripId: ride.tripId, seq: ride.toSeq - 1 });
-  await expect(app.notifications).toContainText(['Get off at the next stop']);
-  await expect(app.notifications).toContainText([ride.toName]);
-  await app.moveTo(ride.stopBefore);
-  await town.wait(20);
+  await runUntilPast(ride.toSeq - 3);
+  await expect(instruction(page, /^Ride 3 stops/)).toBeVisible();
+  await expect(app.notifications).toHaveCount(0);
+
+  await runUntilPast(ride.toSeq - 1);
+  await expect(app.notifications).toContainText([
+    `Get off at the next stopYour stop is ${ride.toName}`,
+  ]);
+  await app.moveTo(ride.to);
+  await expect(instruction(page, /^Ride /)).toBeHidden();
   await expect(app.notifications).toHaveCount(1);
 });
 
@@ -100,7 +111,6 @@ test('a cancelled bus brings a banner and a new plan, and End closes guidance', 
   town,
 }) => {
   await town.cancelBus(await waitForBus({ app, page, town }));
-  await town.wait(20);
   await expect(page.getByText(/^The \d\d:\d\d bus to .* is cancelled$/)).toBeVisible();
   await expect(page.getByText('Here is your new plan.')).toBeVisible();
   await app.expectAccessible();

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { currentTimetable } from '../middleware/refusals.js';
 import { londonDay } from '../time/london.js';
 import { connect } from './connections.js';
@@ -11,8 +12,9 @@ import { shortlist } from './shortlist.js';
 
 const NEAREST_BOARDS = 2;
 const MOST_SEARCHES = 5;
-// No new search starts after this long, since the app waits 10 s for the answer.
+// The app waits 10 s, so new searches and then slow boards are given up on.
 const SEARCH_SECONDS = 4;
+const BOARD_SECONDS = 7;
 
 /** Reads the boards of the rides that leave soon, and those where a late one might be caught. */
 function checkLive({ graph, runs }, query, journeys, now) {
@@ -53,6 +55,8 @@ export function createPlanner({ timetables, boards, clock, log }) {
   return {
     /** Itineraries for `{ from, to, departAt?, arriveBy? }`. */
     async plan(request) {
+      const askedAt = clock.now();
+      const elapsed = () => clock.now() - askedAt;
       const timetable = await currentTimetable(timetables);
       const network = await timetable.network();
       const { graph, searchJourneys } = prepare(network, londonDay(clock.now()));
@@ -64,11 +68,17 @@ export function createPlanner({ timetables, boards, clock, log }) {
       for (let searches = 1; ; searches++) {
         const { query, journeys } = findJourneys(planning, toQuery(graph, request, now));
         const chosen = shortlist(journeys, query);
-        await checkLive(planning, query, chosen, now);
+        await pTimeout(checkLive(planning, query, chosen, now), {
+          milliseconds: Math.max(1, BOARD_SECONDS - elapsed()) * 1000,
+          message: false,
+        });
         const retimed = chosen.map((journey) => retime(planning, query, journey));
-        const isSettled = !runs.takeNews() && !retimed.includes(null);
-        if (isSettled || searches === MOST_SEARCHES || clock.now() - now >= SEARCH_SECONDS) {
-          const rideable = retimed.filter((journey) => journey?.rides.length > 0);
+        const rideable = retimed.filter((journey) => journey?.rides.length > 0);
+        // A long search is too dear to repeat unless one of its journeys has broken.
+        const couldImprove = (runs.takeNews() && !query.isLong) || retimed.includes(null);
+        // A late answer is better than a false "no route".
+        const hasTime = elapsed() < SEARCH_SECONDS || rideable.length === 0;
+        if (!couldImprove || !hasTime || searches === MOST_SEARCHES) {
           return describeJourneys({ timetable, ...graph }, query, shortlist(rideable, query));
         }
       }

@@ -11,13 +11,12 @@ const LONG_JOURNEY_METRES = 100_000;
 const METRES_PER_EXTRA_HOUR = 50_000;
 
 // How much further than its nearest stop an end looks, and then when that leaves a long wait.
-export const REACH_METRES = 800;
+const REACH_METRES = 800;
 const COUNTRY_REACH_METRES = 2500;
 const LONG_WAIT = 90 * MINUTE;
 
 // How long after the best journey others may end, and then when that gives too few.
-const WINDOW = HOUR;
-const LONG_JOURNEY_WINDOW = 3 * HOUR;
+const WINDOW = 90 * MINUTE;
 const SPARSE_WINDOW = 6 * HOUR;
 // Where nearly every journey is slower than walking, stop looking after this many departures.
 const MOST_DEPARTURES = 15;
@@ -26,6 +25,7 @@ const MOST_DEPARTURES = 15;
 export function toQuery(graph, { from, to, departAt, arriveBy }, now) {
   const metres = metresBetween(from, to);
   const longest = DAY + Math.floor(metres / METRES_PER_EXTRA_HOUR) * HOUR;
+  const isLong = metres > LONG_JOURNEY_METRES;
   const direction = arriveBy === undefined ? FORWARD : BACKWARD;
   let earliest = direction === FORWARD ? (departAt ?? now) : arriveBy - longest;
   const latest = earliest + longest;
@@ -38,48 +38,44 @@ export function toQuery(graph, { from, to, departAt, arriveBy }, now) {
     direction,
     earliest: earliest - graph.epoch,
     latest: latest - graph.epoch,
-    count: metres > LONG_JOURNEY_METRES ? ENOUGH_ITINERARIES : MOST_ITINERARIES,
+    isLong,
+    count: isLong ? ENOUGH_ITINERARIES : MOST_ITINERARIES,
   };
 }
 
-function searchWithin({ graph, searchJourneys, runs }, query, window) {
+function search({ graph, searchJourneys, runs }, request, reach, window) {
+  const query = {
+    ...request,
+    origins: graph.walksFrom(request.from, reach),
+    destinations: graph.walksFrom(request.to, reach),
+  };
   const journeys = [];
+  if (query.origins.length === 0 || query.destinations.length === 0) return { query, journeys };
+
   let departures = 0;
   for (const found of searchJourneys({ ...query, window, liveRuns: runs.liveByPattern() })) {
     for (const { rides } of found) {
       const chosen = rides.map((ride) => ({ ...ride, run: runs.get(ride.pattern, ride.runId) }));
       journeys.push(connect(graph, query, chosen));
     }
-    if (++departures === MOST_DEPARTURES || shortlist(journeys, query).length === query.count)
-      break;
+    const hasEnough = shortlist(journeys, query).length === query.count;
+    if (hasEnough || ++departures === MOST_DEPARTURES) break;
   }
-  return journeys;
-}
-
-function searchFrom(planning, request, reach) {
-  const { from, to, metres } = request;
-  const query = {
-    ...request,
-    origins: planning.graph.walksFrom(from, reach),
-    destinations: planning.graph.walksFrom(to, reach),
-  };
-  if (query.origins.length === 0 || query.destinations.length === 0) return { query, journeys: [] };
-  if (metres > LONG_JOURNEY_METRES) {
-    return { query, journeys: searchWithin(planning, query, LONG_JOURNEY_WINDOW) };
-  }
-  const journeys = searchWithin(planning, query, WINDOW);
-  const isSparse = journeys.length > 0 && shortlist(journeys, query).length < ENOUGH_ITINERARIES;
-  if (!isSparse || isShortWalk(metres)) return { query, journeys };
-  return { query, journeys: searchWithin(planning, query, SPARSE_WINDOW) };
+  return { query, journeys };
 }
 
 /** The journeys for a query, and that query with the `origins` and `destinations` that they use. */
 export function findJourneys(planning, query) {
   const { direction, earliest, latest, metres } = query;
-  const near = searchFrom(planning, query, REACH_METRES);
+  const near = search(planning, query, REACH_METRES, WINDOW);
+  if (isShortWalk(metres)) return near;
+  if (query.isLong && near.journeys.length > 0) return near;
+
   const wait = ({ departAt, arriveAt }) =>
     direction === FORWARD ? departAt - earliest : latest - arriveAt;
-  const isTimely = (journey) => metres > LONG_JOURNEY_METRES || wait(journey) <= LONG_WAIT;
-  if (isShortWalk(metres) || near.journeys.some(isTimely)) return near;
-  return searchFrom(planning, query, COUNTRY_REACH_METRES);
+  if (near.journeys.every((journey) => wait(journey) > LONG_WAIT)) {
+    return search(planning, query, COUNTRY_REACH_METRES, SPARSE_WINDOW);
+  }
+  const isSparse = shortlist(near.journeys, query).length < ENOUGH_ITINERARIES;
+  return isSparse ? search(planning, query, REACH_METRES, SPARSE_WINDOW) : near;
 }

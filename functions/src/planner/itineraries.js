@@ -37,7 +37,7 @@ function lineBetween(trip, on, off) {
 function rideLeg({ run, board, alight }, trip, line, epoch) {
   const [on, before, off] = [board, alight - 1, alight].map((seq) => trip.stopTimes[seq]);
   const row = run.report?.rows.get(board);
-  const isRealtime = Boolean(row?.isRealtime);
+  const liveId = run.report?.trip?.id ?? row?.tripId;
   return {
     mode: row?.mode ?? trip.mode,
     ...endsOf(on, off),
@@ -45,7 +45,7 @@ function rideLeg({ run, board, alight }, trip, line, epoch) {
     endTime: toIso(epoch + run.arrivals[alight]),
     polyline: line,
     tripId: trip.id,
-    liveTripId: row && row.tripId !== trip.id ? row.tripId : undefined,
+    liveTripId: liveId === trip.id ? undefined : liveId,
     fromSeq: board,
     toSeq: alight,
     stopCount: alight - board,
@@ -58,8 +58,8 @@ function rideLeg({ run, board, alight }, trip, line, epoch) {
     platform: row || trip.mode === 'rail' ? row?.platform : on.platform,
     scheduledStartTime: toIso(on.schedDep),
     scheduledEndTime: toIso(off.schedArr),
-    isRealtime,
-    liveUntil: isRealtime ? toIso(row.liveUntil) : undefined,
+    isRealtime: Boolean(run.liveUntil),
+    liveUntil: run.liveUntil && toIso(run.liveUntil),
     note: row?.note,
     stopBefore: {
       ...pointOf(before),

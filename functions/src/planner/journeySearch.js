@@ -1,6 +1,6 @@
 import { BACKWARD, FORWARD, createLabels, createRaptor } from './raptor.js';
 
-export const MAX_RIDES = 8;
+const MOST_RIDES = 10;
 
 function ridesUpTo(ride) {
   return ride ? [...ridesUpTo(ride.previous), ride] : [];
@@ -27,7 +27,7 @@ export function createJourneySearch(graph) {
         direction: way,
         entries: way === FORWARD ? origins : destinations,
         exits: way === FORWARD ? destinations : origins,
-        maxRides: MAX_RIDES,
+        maxRides: MOST_RIDES,
         liveRuns,
         ...options,
       });
@@ -46,24 +46,35 @@ export function createJourneySearch(graph) {
       return { departAt, arriveAt: time, rides: ridesUpTo(lastRide) };
     }
 
-    // Only this first search is wide. The search back from its limit marks out the corridor of
-    // stops that a journey in the window can use, and the rest stay inside that.
     let start = direction === FORWARD ? earliest : -latest;
     const horizon = direction === FORWARD ? latest : -earliest;
-    const limitAfter = (arrival) => Math.min(horizon, arrival + window);
+    const isFar = (arrival) => arrival - start > window;
+    const limitAfter = (arrival) => (isFar(arrival) ? arrival + window : arrival);
     let arrivals = search(direction, { start, limit: horizon, limitAfter, labels: outward });
     if (arrivals.length === 0) return;
-    const limit = limitAfter(arrivals.at(-1).time);
+    const best = arrivals.at(-1).time;
+    const limit = Math.min(horizon, best + window);
     arrivals = arrivals.filter(({ time }) => time <= limit);
-    const backFromLimit = { start: -limit, limit: -start, exits: [] };
-    search(-direction, { ...backFromLimit, labels: corridor, bounds: outward });
+
+    // For a far end, only the first search is wide. One back from its limit marks out the corridor
+    // of stops that a journey in the window can use, and the rest stay inside that.
+    const bounds = isFar(best) ? corridor : undefined;
+    if (bounds) {
+      search(-direction, {
+        start: -limit,
+        limit: -start,
+        exits: [],
+        labels: bounds,
+        bounds: outward,
+      });
+    }
 
     while (arrivals.length > 0) {
       const found = arrivals.map((arrival) => tighten(arrival, start));
       yield found;
       const setsOut = ({ departAt, arriveAt }) => (direction === FORWARD ? departAt : -arriveAt);
       start = Math.min(...found.map(setsOut)) + 1;
-      arrivals = search(direction, { start, limit, labels: outward, bounds: corridor });
+      arrivals = search(direction, { start, limit, labels: outward, bounds });
     }
   };
 }

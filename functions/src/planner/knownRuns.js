@@ -22,10 +22,10 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
   const followed = new Set();
   let hasNews = false;
 
-  function amend({ id, pattern }, update) {
+  function amend({ id, pattern }, { rows = [], ...learnt }) {
     const known = runs.get(id) ?? timetabledRun(graph, pattern, id);
-    const report = known.report ?? { timetabled: known, rows: new Map() };
-    update(report);
+    const earlier = known.report ?? { timetabled: known, rows: [] };
+    const report = { ...earlier, ...learnt, rows: new Map([...earlier.rows, ...rows]) };
     const run = withLiveTimes(report.timetabled, report, graph.epoch);
     runs.set(id, { ...run, table: tableOf(run) });
   }
@@ -41,7 +41,7 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
     for (const row of departures.filter(isNews)) {
       const run = findRun(graph, timetabledId(row));
       if (!run) continue;
-      amend(run, ({ rows }) => rows.set(row.seq ?? run.stops.indexOf(stopIndex), row));
+      amend(run, { rows: [[row.seq ?? run.stops.indexOf(stopIndex), row]] });
       hasNews = true;
     }
     return departures;
@@ -59,7 +59,7 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
     const { trip } =
       (await boards.journey({ timetable, tripId, now }).catch(withoutLiveTimes)) ?? {};
     if (!trip) return undefined;
-    amend(run, (report) => Object.assign(report, { trip, calls: matchCalls(run, trip, stopIds) }));
+    amend(run, { trip, calls: matchCalls(run, trip, stopIds) });
     return trip;
   }
 
@@ -89,7 +89,7 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
       const row = (await rowsAt(run.stops[board])).find(
         (candidate) => timetabledId(candidate) === run.tripId && (candidate.seq ?? board) === board,
       );
-      if (row) amend(run, ({ rows }) => rows.set(board, row));
+      if (row) amend(run, { rows: [[board, row]] });
       if (row && !row.isRealtime && !row.remark && !isCancelled(row)) return;
       const trip = await follow(run, row?.tripId);
       if (!row && trip?.state === 'cancelled') await followLine(run.stops[board], trip.routeId);

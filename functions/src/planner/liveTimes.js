@@ -52,5 +52,6 @@ export function withLiveTimes(run, report, epoch) {
     const hasGone = calls[position]?.passed || trip?.state === 'finished';
     if (hasGone || rows.get(position)?.status === 'cancelled') flags[position] &= ~PICKS_UP;
   }
-  return { ...run, flags, arrivals, departures, report };
+  const liveUntil = trip?.liveUntil ?? [...rows.values()].find((row) => row.isRealtime)?.liveUntil;
+  return { ...run, liveUntil, flags, arrivals, departures, report };
 }

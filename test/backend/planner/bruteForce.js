@@ -5,7 +5,7 @@ import { group, sort } from 'd3-array';
 import { DateTime } from 'luxon';
 import { metresBetween } from '../../../functions/src/geo/distance.js';
 
-const MOST_RIDES = 8;
+const MOST_RIDES = 10;
 
 const seconds = (iso) => Date.parse(iso) / 1000;
 const walkTime = (metres) => (metres < 15 ? 0 : Math.ceil(Math.round(metres * 1.3) / 80) * 60);

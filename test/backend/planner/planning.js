@@ -6,6 +6,10 @@ import { hhmm } from '../rail/railway.js';
 export async function plan(world, body) {
   const answer = await world.post('/plan', body);
   assert.equal(answer.status, 200, JSON.stringify([body, answer.body, world.log.entries.at(-1)]));
+  assert.deepEqual(
+    world.log.entries.filter(({ message }) => message.startsWith('A plan')),
+    [],
+  );
   return answer.body.itineraries;
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { cross, min } from 'd3-array';
 import * as fc from 'fast-check';
 import { buildGraph } from '../../../functions/src/planner/graph.js';
 import { createJourneySearch } from '../../../functions/src/planner/journeySearch.js';
@@ -80,11 +81,11 @@ function unbeaten(bruteForce, ends, earliest, latest) {
     const arrivals = bruteForce.earliestArrivals(ends, start);
     for (const [rides, arrival] of arrivals.entries()) {
       const isBest = arrival < later[rides] && arrival < arrivals[rides - 1];
-      if (isBest && arrival <= latest) found.push([start, arrival, rides].join());
+      if (isBest && arrival <= latest) found.push([start, arrival, rides]);
     }
     later = arrivals;
   }
-  return found.sort();
+  return found;
 }
 
 test('on random networks the planner agrees with brute force, both ways in time', async (t) => {
@@ -110,14 +111,14 @@ test('on random networks the planner agrees with brute force, both ways in time'
 
       const expected = unbeaten(bruteForce, ends, earliest, latest);
       const walks = (place) => graph.walksFrom(place, 800).filter(({ metres }) => metres <= 800);
-      for (const direction of [FORWARD, BACKWARD]) {
+      for (const [direction, window] of cross([FORWARD, BACKWARD], [HOUR / 2, DAY])) {
         const found = search({
           origins: walks(ends.from),
           destinations: walks(ends.to),
           direction,
           earliest: earliest - graph.epoch,
           latest: latest - graph.epoch,
-          window: DAY,
+          window,
           liveRuns: new Map(),
         });
         const actual = [...found]
@@ -125,9 +126,11 @@ test('on random networks the planner agrees with brute force, both ways in time'
           .map(({ departAt, arriveAt, rides }) =>
             [graph.epoch + departAt, graph.epoch + arriveAt, rides.length].join(),
           );
-        assert.deepEqual([...new Set(actual)].sort(), expected);
+        const cost = ([departAt, arriveAt]) => (direction === FORWARD ? arriveAt : -departAt);
+        const inWindow = expected.filter((one) => cost(one) <= min(expected, cost) + window);
+        assert.deepEqual([...new Set(actual)].sort(), inWindow.map(String).sort());
       }
-      withChanges += expected.filter((journey) => !journey.endsWith(',1')).length;
+      withChanges += expected.filter(([, , rides]) => rides > 1).length;
     }
   }
 
