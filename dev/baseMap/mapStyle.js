@@ -44,6 +44,8 @@ const ALONG_LINE = { 'symbol-placement': 'line', 'symbol-spacing': 320 };
 
 const layers = [
   { id: 'land', type: 'background', paint: { 'background-color': LAND } },
+  { id: 'sea', type: 'background', maxzoom: 8, paint: { 'background-color': WATER } },
+  { ...fill('country', LAND), maxzoom: 8 },
   fill('built-up', BUILT_UP),
   fill('shops', '#F7EEDF'),
   fill('campus', '#EAE6F0'),
@@ -69,7 +71,7 @@ const layers = [
   label('river', '#4B7FA0', [12], { ...ALONG_LINE, 'text-letter-spacing': 0.08 }),
   label('landmark', '#557A52', [12.6], { 'text-max-width': 6 }),
   label('main-street', '#5E6C84', [12.6], ALONG_LINE),
-  label('district', '#6B778C', [9, 12.6], {
+  label('district', '#6B778C', [0, 12.6], {
     'text-size': 12,
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.12,

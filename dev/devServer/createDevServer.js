@@ -2,6 +2,7 @@ import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import pLimit from 'p-limit';
 import { answerErrors, notFound, parseInput } from '../../functions/src/middleware/refusals.js';
+import { britain } from '../baseMap/britain.js';
 import { applyServerFault } from './createFaults.js';
 import { generalControls } from './generalControls.js';
 import { townControls } from './townControls.js';
@@ -31,7 +32,7 @@ export function createDevServer({ scene, serveApp, functionsUrl, ...parts }) {
   );
 
   app.get('/dev/map.geojson', (_request, response) =>
-    response.json({ type: 'FeatureCollection', features: mapFeatures }),
+    response.json({ type: 'FeatureCollection', features: [britain, ...mapFeatures] }),
   );
 
   app.post('/dev/pushes/:token', (request, response) =>
