@@ -25,12 +25,17 @@ export const lineOf = (journey) =>
  * A delivery that reports an error is refused, since it would read as "nothing to report".
  */
 export async function eachSiriRecord(chunks, record, onRecord) {
-  const wanted = { root: 'Siri', record: [record, 'ResponseTimestamp', 'ErrorCondition'] };
+  const wanted = {
+    root: 'Siri',
+    record: [record, 'ResponseTimestamp', 'Status', 'ErrorCondition'],
+  };
   let producedAt;
   await eachXmlRecord(chunks, wanted, (element) => {
     if (element.name === record) onRecord(element);
     else if (element.name === 'ResponseTimestamp') producedAt ??= instantAt(element);
-    else throw new FeedError('The SIRI delivery reports an error of its own');
+    else if (element.name === 'ErrorCondition' || /^(false|0)$/i.test(textAt(element))) {
+      throw new FeedError('The SIRI delivery reports an error of its own');
+    }
   });
   return producedAt;
 }

@@ -58,6 +58,7 @@ for (const [name, text, cause] of [
   ['a cut file', XML.slice(0, -30), /well-formed/],
   ['an empty file', '', /well-formed/],
   ['an error page', '<html><body>Sorry</body></html>', /Expected <Siri>/],
+  ['a delivery that says it failed', '<Siri><Status>false</Status></Siri>', /error of its own/],
   ['endless nesting', `<Siri>${'<a>'.repeat(100)}`, /nested/],
   ['entities', '<!DOCTYPE Siri [<!ENTITY a "aaaa">]><Siri>&a;</Siri>', /well-formed/],
   ['a record without end', `<Siri><VehicleActivity>${'<a/>'.repeat(200_001)}`, /elements/],

@@ -88,6 +88,20 @@ describe('GPS faults', () => {
     assert.deepEqual(liveness(await town.rows('B')), [true]);
   });
 
+  test('the report after a jump is believed, and points the right way', async (t) => {
+    const town = await startBuses(t, [EASTBOUND]);
+    await town.drive({ '09:01': 0.25, '09:02': 3.8, '09:03': 0.75 });
+    const { vehicle } = await town.follow((await town.row('B')).tripId);
+    assert.deepEqual([vehicle.along, vehicle.bearing], [750, 90]);
+  });
+
+  test('a bus that circles a bus station stays live', async (t) => {
+    const town = await startBuses(t, [EASTBOUND]);
+    await town.drive({ '09:07': 1.75, '09:08': 2 });
+    await town.drive({ '09:09': [1.8, 0.05], '09:12': [1.8, 0.05] }, { bearing: 10 });
+    assert.deepEqual(liveness(await town.rows('C')), [true]);
+  });
+
   test('a position that was stuck catches up', async (t) => {
     const town = await startBuses(t, [EASTBOUND]);
     const stuck = { '09:01': 0.25, '09:02': 0.5, '09:09': 0.5 };
@@ -174,6 +188,14 @@ describe('a bus that leaves its journey', () => {
     assert.deepEqual([trip.state, vehicle], ['finished', undefined]);
   });
 
+  test('a bus that turns off for the depot short of its last stop has finished', async (t) => {
+    const town = await startBuses(t, [EASTBOUND]);
+    await town.drive({ '09:10': 2.5 });
+    const { tripId } = await town.row('D');
+    await town.drive({ '09:15': 3.75, '09:17': [3.8, 0.8] });
+    assert.equal((await town.follow(tripId)).trip.state, 'finished');
+  });
+
   test('a bus first seen on its way to the depot leaves no row', async (t) => {
     const town = await startBuses(t, [EASTBOUND]);
     await town.drive({ '09:25': 2.75, '09:26': 2.25, '09:27': 1.75 });
@@ -203,6 +225,12 @@ describe('before a journey starts', () => {
     await town.drive({ '08:59': 0, '09:07': 0 });
     assert.equal((await town.row('A')).status, 'delayed');
     assertBetween((await town.row('B')).expectedTime, '09:10', '09:12');
+  });
+
+  test('a bus that really leaves 6 minutes early is followed', async (t) => {
+    const town = await startBuses(t, [EASTBOUND]);
+    await town.drive({ '08:57': 0.75, '08:59': 1.25 });
+    assert.deepEqual([await town.rows('B'), liveness(await town.rows('C'))], [[], [true]]);
   });
 
   test('a bus laying over beyond its first stop has not left it', async (t) => {

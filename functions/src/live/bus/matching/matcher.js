@@ -1,7 +1,7 @@
 // Finds the trip that a report names. A match is `{ trip, day }`.
+import { least } from 'd3-array';
 import { HOUR, MINUTE, londonDay, serviceDayStart } from '../../../time/london.js';
 import { indexAtOrBefore } from '../tracking/places.js';
-import { cheapest } from '../tracking/plausibility.js';
 import { createLineIndex } from './lines.js';
 
 // Wide enough for a start time given in the wrong zone.
@@ -42,7 +42,7 @@ export function createMatcher(network, feedTrips) {
       trips.start,
       start,
       patterns.firstTrip[pattern],
-      patterns.firstTrip[pattern + 1] - 1,
+      patterns.firstTrip[pattern + 1],
     );
 
   /** Trips that leave in the same minute, as ticket machines drop the seconds. */
@@ -71,7 +71,7 @@ export function createMatcher(network, feedTrips) {
         for (const trip of named) if (network.runsOn(trip, day)) options.push({ trip, day });
       }
       const gap = ({ trip, day }) => Math.abs(serviceDayStart(day) + trips.start[trip] - around);
-      const best = cheapest(options, gap);
+      const best = least(options, gap);
       if (!best) return undefined;
       // One id serves every departure of a trip that runs at intervals.
       const isCertain = originTime
@@ -90,7 +90,7 @@ export function createMatcher(network, feedTrips) {
         goesVia(pattern, named);
 
       const options = leavingAt(patternsOf(named), originTime);
-      const best = cheapest(options, (option) => -agreement(option));
+      const best = least(options, (option) => -agreement(option));
       if (!best || startsAt(best.pattern, originId)) return best;
       const namesStops = originId || destinationId || viaIds?.length > 0;
       if (namesStops && agreement(best) === 0) return undefined;
@@ -108,7 +108,7 @@ export function createMatcher(network, feedTrips) {
       const alike = patternsOf(named)
         .filter((pattern) => startsAt(pattern, originId) && endsAt(pattern, destinationId))
         .map((pattern) => lastTripBy(pattern, start));
-      const trip = cheapest(alike, (option) => Math.abs(trips.start[option] - start));
+      const trip = least(alike, (option) => Math.abs(trips.start[option] - start));
       return trip === undefined ? undefined : { trip, originTime };
     },
   };

@@ -4,6 +4,8 @@ import { isListed } from '../matching/runs.js';
 import { newJourney } from '../tracking/journeys.js';
 
 const FORMAT = 1;
+// The encoder keeps the largest buffer that it ever needed, so it is given a little at a time.
+const BATCH = 1000;
 const HEAD_PATH = 'busState/head';
 // Saves alternate between two places, so one that is cut off spoils nothing.
 const slotPath = (revision) => `busState/journeys-${revision % 2}`;
@@ -43,11 +45,14 @@ export function attachJourneys(detached, schedule) {
 export const readHead = async (store) => (await store.get(HEAD_PATH)) ?? { revision: 0 };
 
 export async function loadJourneys(store, { format, revision, parts }) {
-  return format === FORMAT ? decodePack(await readParts(store, slotPath(revision), parts)) : [];
+  if (format !== FORMAT) return [];
+  return decodePack(await readParts(store, slotPath(revision), parts)).flatMap(decodePack);
 }
 
 export async function saveJourneys(store, journeys, revision) {
-  const bytes = encodePack(detachJourneys(journeys), { level: 1 });
-  const parts = await writeParts(store, slotPath(revision), bytes);
+  const detached = detachJourneys(journeys);
+  const batches = [];
+  while (detached.length > 0) batches.push(encodePack(detached.splice(0, BATCH), { level: 1 }));
+  const parts = await writeParts(store, slotPath(revision), encodePack(batches, { level: 0 }));
   await store.set(HEAD_PATH, { format: FORMAT, revision, parts });
 }

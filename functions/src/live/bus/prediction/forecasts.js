@@ -24,8 +24,9 @@ function liveCallsOf(track, run, passed) {
 function forecastFrom(track, journey, history) {
   const { run, forecast: before } = journey;
   const calls = run.departures.length;
-  // Drivers often set their next journey just short of the last stop.
-  const hasEnded = track.leftForAnother && track.leftAt.length === calls - 1;
+  // Drivers often set their next journey, or turn off once empty, just short of the last stop.
+  const hasGone = track.leftForAnother || (track.astray && track.latest.at >= before?.times.at(-1));
+  const hasEnded = hasGone && track.leftAt.length === calls - 1;
   const passed = hasEnded ? calls : Math.max(track.leftAt.length, journey.passedBefore);
 
   const isSameBus = before && !before.isKnockOn && before.vehicle === track.vehicle;

@@ -1,5 +1,5 @@
+import { least } from 'd3-array';
 import { journeyFor } from './journeys.js';
-import { cheapest } from './plausibility.js';
 
 /** Where a journey calls at the stop twice, the call's time decides, or else its place in order. */
 function seqOf(run, { stopId, order, time }) {
@@ -7,7 +7,7 @@ function seqOf(run, { stopId, order, time }) {
   if (!time && !order) return visits;
   const gap = (seq) =>
     Math.abs(time ? run.originTime + run.departures[seq] - time : seq + 1 - order);
-  return cheapest(visits, gap) ?? [];
+  return least(visits, gap) ?? [];
 }
 
 /** The calls that are cancelled, or undefined for all. Operators may list only the ends of a journey. */

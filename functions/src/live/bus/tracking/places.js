@@ -1,3 +1,4 @@
+import { bisectRight } from 'd3-array';
 import { rulerAt } from '../../../geo/distance.js';
 
 const CORRIDOR_METRES = 120;
@@ -5,16 +6,8 @@ const CORRIDOR_METRES = 120;
 const CORRIDOR_PER_METRE = 0.28;
 
 /** The last index whose value is at most `value`, or else the first index. */
-export function indexAtOrBefore(sorted, value, first = 0, last = sorted.length - 1) {
-  let low = first;
-  let high = last;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (sorted[middle] <= value) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
+export const indexAtOrBefore = (sorted, value, first = 0, end = sorted.length) =>
+  bisectRight(sorted, value, first + 1, end) - 1;
 
 /**
  * Each place where the path passes close to a report: one on a plain road, several where the route

@@ -1,13 +1,15 @@
 // How believable a place on the route is. Costs only rank the readings of one report: lower wins.
+import { metresBetween } from '../../../geo/distance.js';
+import { HOUR, MINUTE } from '../../../time/london.js';
 import { indexAtOrBefore } from './places.js';
 
-// Buses and coaches are governed to 100 km/h.
+// In metres a second. Buses and coaches are governed to 100 km/h.
 const TOP_SPEED = 28;
 const TOWN_SPEED = 15;
 export const NOISE_METRES = 40;
 
-export const LATEST_SECONDS = 2 * 3600;
-const EARLIEST_SECONDS = 20 * 60;
+export const LATEST_SECONDS = 2 * HOUR;
+const EARLIEST_SECONDS = 20 * MINUTE;
 
 /** When the timetable has the run at this distance along its path. */
 export function scheduledAt({ path: { stopAlong }, originTime, arrivals, departures }, along) {
@@ -18,6 +20,10 @@ export function scheduledAt({ path: { stopAlong }, originTime, arrivals, departu
 }
 
 export const reachIn = (seconds) => TOP_SPEED * seconds + NOISE_METRES;
+
+export const canReach = (from, to) => metresBetween(from, to) <= reachIn(to.at - from.at);
+
+export const hasMoved = (from, to) => metresBetween(from, to) >= NOISE_METRES;
 
 export const headsBackwards = (place) => place.agreement < -0.5;
 
@@ -54,14 +60,4 @@ export function moveCost(run, from, to, seconds) {
   const tooFast = Math.max(0, gained - seconds) / (30 + seconds / 2);
   const tooSlow = Math.max(0, seconds - gained - 120) / 240;
   return backwards + tooFast + tooSlow + gained / 1000;
-}
-
-export function cheapest(options, costOf) {
-  let best;
-  let lowest = Infinity;
-  for (const option of options) {
-    const cost = options.length > 1 ? costOf(option) : 0;
-    if (cost < lowest) [best, lowest] = [option, cost];
-  }
-  return best;
 }

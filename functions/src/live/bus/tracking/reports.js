@@ -7,9 +7,10 @@ import { LIVE_SECONDS } from '../limits.js';
 import { isRunBy, tidyLine } from '../matching/lines.js';
 import { isListed } from '../matching/runs.js';
 import { learnFromDrive } from '../prediction/learn.js';
+import { advanceTrack } from './advance.js';
 import { canBeRunning, journeyFor } from './journeys.js';
 import { reachIn } from './plausibility.js';
-import { advanceTrack, newTrack } from './track.js';
+import { newTrack } from './track.js';
 
 // An old report is not live, but it still tells which stops are passed and how late the bus was.
 const OLDEST_REPORT_SECONDS = 15 * MINUTE;
@@ -53,25 +54,32 @@ function isSameBus({ journey, track }, report, operator) {
   return metresBetween(track.latest, report) <= reach + (operator ? SAME_TOWN_METRES : 0);
 }
 
-/** Keeps a bus on its journey when the timetable's trip ids change, or only one feed names it. */
+/** This holds even after an import has given the trip another id. */
+const namesSameTrip = ({ track: { named } }, { feedTripId, originTime }) =>
+  feedTripId && feedTripId === named.feedTripId && (!originTime || originTime === named.originTime);
+
+/** Keeps a bus on its journey when only the other feed names that in full. */
 function carriesOn(claim, report) {
   const { journey, track } = claim;
   const { feedTripId, originTime, line } = report;
-  if (!isListed(journey.run)) return false;
-  let agrees;
-  if (originTime) agrees = originTime === track.named.originTime;
-  else if (feedTripId) agrees = feedTripId === track.named.feedTripId;
-  else agrees = !line && !track.named.feedTripId && report.at - track.named.at <= MINUTE;
-  if (!agrees || (line && tidyLine(line) !== tidyLine(journey.run.route.shortName))) return false;
-  if (feedTripId && track.named.feedTripId && feedTripId !== track.named.feedTripId) return false;
-  return isSameBus(claim, report, report.operator);
+  const { named } = track;
+  if (!isListed(journey.run) || (feedTripId && named.feedTripId)) return false;
+  if (line && tidyLine(line) !== tidyLine(journey.run.route.shortName)) return false;
+  const agrees = originTime
+    ? originTime === named.originTime
+    : !feedTripId && !line && !named.feedTripId && report.at - named.at <= MINUTE;
+  return agrees && isSameBus(claim, report, report.operator);
 }
 
 function journeyOf(fleet, claims, report) {
   const { schedule } = fleet;
+  const known = claims.get(report.vehicle);
+  const unchanged = known?.find((claim) => namesSameTrip(claim, report));
+  if (unchanged) return unchanged.journey;
+
   let match = schedule.byFeedTripId(report);
   if (!match) {
-    const claim = claims.get(report.vehicle)?.find((known) => carriesOn(known, report));
+    const claim = known?.find((candidate) => carriesOn(candidate, report));
     if (claim) return claim.journey;
     match = schedule.byDeparture(report) ?? schedule.byRoad(report);
   }
