@@ -10,6 +10,8 @@ import { FavouriteCard } from './FavouriteCard';
 import { moveFavourite } from './favouritesStore';
 import { useFavouriteBoards } from './useFavouriteBoards';
 
+const SOLID_WHILE_DRAGGED = { opacity: 1 };
+
 function drop({ from, to }) {
   haptics.tap();
   moveFavourite(from, to);
@@ -32,6 +34,7 @@ export function FavouriteList({ favourites }) {
         )}
         panGesture={verticalPan}
         onReorder={drop}
+        cellAnimations={SOLID_WHILE_DRAGGED}
         initialNumToRender={5}
         contentContainerStyle={styles.cards}
       />
