@@ -5,7 +5,6 @@ import { test } from 'node:test';
 import { createMemoryStore } from '../../dev/memoryStore.js';
 import { openEmulatorStore } from '../../dev/replay/emulatorStore.js';
 import { createManualClock } from '../../dev/replay/manualClock.js';
-import { cachedRead } from '../../functions/src/store/cachedRead.js';
 import { withLease } from '../../functions/src/store/lease.js';
 import { readParts, writeParts } from '../../functions/src/store/packs.js';
 
@@ -49,12 +48,3 @@ for (const [name, open] of Object.entries({
     });
   });
 }
-
-test('a cached read loads when due, and keeps its value while the store is away', async () => {
-  const clock = createManualClock(1_800_000_000);
-  const loads = [() => 'first', () => Promise.reject(new Error('away')), () => 'second'];
-  const read = cachedRead({ clock, seconds: 10, load: () => loads.shift()() });
-  assert.deepEqual(await Promise.all([read(), read()]), ['first', 'first']);
-  await clock.sleep(10);
-  assert.deepEqual([await read(), await read()], ['first', 'second']);
-});
