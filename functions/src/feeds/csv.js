@@ -98,7 +98,8 @@ export async function eachCsvRecord(stream, table, onRecord) {
       if (reason) skipped?.add(`${name} row ${rowsBefore + index + 1}`, reason);
     }
     rowsBefore += rows.length;
-    // A spent parser holds its rows until a full collection, so they would all be moved to the old heap.
+    // A spent parser holds its rows until a full collection, so they would all be moved to the old
+    // heap.
     rows.length = 0;
   }
 }

@@ -38,7 +38,9 @@ function positionOf(latitude, longitude, easting, northing) {
 const STRAY_DEGREES = 0.2;
 const NEIGHBOUR_DEGREES = 0.05;
 
-/** A longitude that has lost its sign mirrors its locality across the meridian, often out to sea. */
+/**
+ * A longitude that has lost its sign mirrors its locality across the meridian, often out to sea.
+ */
 function restoreLostSigns(stops) {
   const nearMeridian = stops.filter((stop) => stop.locality && Math.abs(stop.lon) < 2);
   const localities = group(nearMeridian, (stop) => stop.id.slice(0, 3) + stop.locality);

@@ -1,4 +1,5 @@
-// A set of days is a BigInt whose bit 0 is the day `firstDay`. Stored, it is the same bits as bytes.
+// A set of days is a BigInt whose bit 0 is the day `firstDay`. Stored, it is the same bits as
+// bytes.
 const DAY_COUNT = 384;
 const BYTES = DAY_COUNT / 8;
 // Day 4, 5 January 1970, was a Monday.

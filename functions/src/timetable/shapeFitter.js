@@ -71,7 +71,9 @@ function costAt(a, b, share, stop) {
   return onRight ? metres + Math.min(metres, WRONG_SIDE_METRES) : metres;
 }
 
-/** Simplifies between sharp turns, or a road driven there, back and there again would become one. */
+/**
+ * Simplifies between sharp turns, or a road driven there, back and there again would become one.
+ */
 function simplified(points) {
   const distinct = points.filter(
     (point, index) => index === 0 || gap(point, points[index - 1]) > 0,

@@ -31,6 +31,13 @@ describe('service days', () => {
     assert.deepEqual([await times('A'), await times('A', '2027-01-16')], [[], ['09:00']]);
   });
 
+  it('offers no line whose dates have passed, but still tells alerts where it goes', async (t) => {
+    const { timetable } = await buses(t, [MORNING], {}, { at: '2028-02-01' });
+    assert.deepEqual(await timetable.routesAt(STOPS.A.id), []);
+    const [route] = (await timetable.catalogue()).routes;
+    assert.deepEqual(route.stopIds, [STOPS.A.id, STOPS.B.id, STOPS.C.id]);
+  });
+
   it('puts times past 24:00 on the following dates', async (t) => {
     const { times } = await buses(t, [
       { days: '0000100', calls: 'A 23:50, B 25:20, C 48:30, D 49:00' },
@@ -72,11 +79,8 @@ describe('service days', () => {
 
   it('keeps to the old timetable until the day that the new one starts', async (t) => {
     const world = await buses(t, [MORNING]);
-    const feedInfo = [{ feed_start_date: '20270117', feed_end_date: '20270601' }];
-    world.files.busTimetable = {
-      ...gtfsTables([{ calls: 'A 10:00, B 10:04, C 10:08' }]),
-      feed_info: feedInfo,
-    };
+    world.files.busTimetable = gtfsTables([{ calls: 'A 10:00, B 10:04, C 10:08' }]);
+    world.files.busTimetable.calendar[0].start_date = '20270117';
     await world.importAt('2027-01-16T04:15');
     assert.deepEqual(await world.times('A', '2027-01-16', '2027-01-18'), ['09:00', '10:00']);
   });

@@ -25,10 +25,11 @@ const parseDay = (date) => (/^\d{4}-?\d\d-?\d\d$/.test(date) ? daysByDate.memo(d
 
 /**
  * Gives `services`, a map from id to the set of days (counted from `firstDay`) on which it runs,
- * and `startDay`, the first that the feed vouches for, if it says.
+ * and `startDay`, the first that the feed speaks for.
  */
 export async function readCalendars(archive, firstDay) {
   const services = new Map();
+  let startDay = Infinity;
   const weekdays = WEEKDAYS.map((_, weekday) => everyWeekday(firstDay, weekday));
 
   await archive.read(CALENDARS, ([id, start, end, ...flags]) => {
@@ -41,6 +42,7 @@ export async function readCalendars(archive, firstDay) {
     );
     const days = weekly & daysBetween(firstDay, parseDay(start), parseDay(end));
     services.set(id, (services.get(id) ?? 0n) | days);
+    startDay = Math.min(startDay, parseDay(start));
     return undefined;
   });
 
@@ -51,15 +53,15 @@ export async function readCalendars(archive, firstDay) {
     const days = services.get(id) ?? 0n;
     const exception = daysBetween(firstDay, day, day);
     services.set(id, type === ADDED ? days | exception : days & ~exception);
+    startDay = Math.min(startDay, day);
     return undefined;
   });
 
   // Rail calendars run on for years, but their exceptions are known only for the feed's own dates.
   // The day before those stays, for its trips that run past midnight.
-  let startDay;
   await archive.read(FEED_INFO, ([start, end]) => {
-    startDay = parseDay(start) || undefined;
-    const vouched = daysBetween(firstDay, (startDay ?? firstDay) - 1, parseDay(end) || Infinity);
+    startDay = parseDay(start) || startDay;
+    const vouched = daysBetween(firstDay, startDay - 1, parseDay(end) || Infinity);
     for (const [id, days] of services) services.set(id, days & vouched);
   });
 

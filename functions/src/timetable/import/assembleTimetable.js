@@ -18,12 +18,29 @@ function noteService(routes) {
   }
 }
 
-/** A stop takes the mode of what calls there, but a station stays one while buses replace trains. */
+/**
+ * A stop takes the mode of what calls there, but a station stays one while buses replace trains.
+ */
 function modeOf({ mode, routes, registered }) {
   const isStation = mode !== 'bus' && (registered || routes?.some((route) => route.replacement));
   return !routes || isStation || routes.some((route) => route.mode === mode)
     ? mode
     : routes[0].mode;
+}
+
+/**
+ * Lines whose published dates have all passed. Often the operator is only late with the next
+ * timetable, so alerts about them must still find their stops.
+ */
+function lapsedRoutesAmong(drafts, running) {
+  const lines = new Set(running.map((pattern) => pattern.service.line));
+  const lapsed = drafts.filter(
+    ({ service }) => service.source === 'bus' && !lines.has(service.line),
+  );
+  return assembleRoutes(lapsed, []).map(({ route, patterns }) => ({
+    route: { ...route, lapsed: true },
+    patterns,
+  }));
 }
 
 /** Joins the sources' editions into the stops, routes and patterns to be packed. */
@@ -50,5 +67,6 @@ export function assembleTimetable(sources, { firstDay, today, earlierRoutes }) {
   for (const stop of stops) stop.mode = modeOf(stop);
   const listedStops = stops.filter((stop) => stop.listed);
   pairOppositeStops(listedStops, patterns);
-  return { stops, listedStops, aliases, routes, patterns };
+  const lapsedRoutes = lapsedRoutesAmong(drafts, patterns);
+  return { stops, listedStops, aliases, routes, lapsedRoutes, patterns };
 }

@@ -78,7 +78,7 @@ function calendarsWithin(
   };
 }
 
-/** The patterns of a source's editions, on our stops and lines, each with its `trips`. */
+/** The patterns of a source's editions, on our stops and lines, with any `trips` still to run. */
 export function draftPatterns(editions, source, context) {
   return editions.flatMap((edition, index) => {
     const schedule = edition.content;
@@ -91,11 +91,13 @@ export function draftPatterns(editions, source, context) {
 
     trips.pattern.forEach((number, trip) => {
       const calendar = calendarOf(trip);
-      if (calendar.days === 0n) return;
+      const hasRuns = calendar.days !== 0n;
+      if (!hasRuns && edition !== editions.at(-1)) return;
       if (!drafts.has(number)) {
         const pattern = schedule.patterns[number];
         drafts.set(number, draftPattern(pattern, pattern.stops.map(placeOf), schedule, source));
       }
+      if (!hasRuns) return;
       drafts.get(number)?.trips.push({
         start: trips.start[trip],
         arrivals: trips.arrivals[trip],

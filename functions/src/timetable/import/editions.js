@@ -1,5 +1,6 @@
 // An edition is one night's reading of one source. It is stored apart from the timetable built from
-// it, so that it can stand in when its source fails, and supply the trips that began before the next.
+// it, so that it can stand in when its source fails, and supply the trips that began before the
+// next.
 import { max } from 'd3-array';
 import { downloadStream, FeedError, withDownloadedFile } from '../../feeds/download.js';
 import { readGtfs } from '../../feeds/gtfs/readGtfs.js';
@@ -74,7 +75,7 @@ async function readEdition(name, last, { feeds, version, today, firstDay, skippe
   const content = await source.read(feeds[name], { firstDay, skipped });
   if (source.isEmpty(content)) throw new FeedError('It has no usable rows');
 
-  const fromDay = last ? Math.max(today, content.startDay ?? today) : 0;
+  const fromDay = last ? Math.max(today, content.startDay) : 0;
   const size = source.sizeOf(content, fromDay);
   for (const [unit, usual] of Object.entries(last ? source.sizeOf(last.content, fromDay) : {})) {
     if (size[unit] < usual * source.leastShare) {

@@ -3,7 +3,7 @@ import { createIndex, fromColumns, toColumns } from './columns.js';
 import { createStopIndex } from './stopIndex.js';
 
 /** The national lists of stops and routes. Stops are named by their place in `stops`. */
-export function packCatalogue({ listedStops: stops, aliases, routes, patterns }) {
+export function packCatalogue({ listedStops: stops, aliases, routes, lapsedRoutes, patterns }) {
   const index = createIndex(stops);
   const numbersOf = (some) => some.map(index.find).filter((number) => number !== undefined);
   const trains = patterns.filter(({ route }) => route.source === 'rail' && route.mode === 'rail');
@@ -22,7 +22,10 @@ export function packCatalogue({ listedStops: stops, aliases, routes, patterns })
       lon: Float64Array.from(stops, (stop) => stop.lon),
     },
     aliases: aliases.filter(([, stop]) => stop.listed).map(([id, stop]) => [id, index.find(stop)]),
-    routes: routes.map((found) => ({ ...found.route, stops: stopsServed(found.patterns) })),
+    routes: [...routes, ...lapsedRoutes].map((found) => ({
+      ...found.route,
+      stops: stopsServed(found.patterns),
+    })),
     railSequences: [...distinct.values()].map(({ route, stops: path }) => ({
       operatorCode: route.operatorCode,
       routeId: route.id,
@@ -65,7 +68,8 @@ export const packStopDetails = ({ listedStops: stops }) =>
 
 export function listStops(catalogue, details) {
   const routeIds = catalogue.stops.id.map(() => []);
-  for (const route of catalogue.routes)
-    for (const stop of route.stops) routeIds[stop].push(route.id);
+  for (const route of catalogue.routes) {
+    if (!route.lapsed) for (const stop of route.stops) routeIds[stop].push(route.id);
+  }
   return fromColumns({ ...catalogue.stops, ...details, routeIds });
 }

@@ -1,4 +1,5 @@
-// Live reports name trips by the feed's own ids. These outweigh the timetable, so only a hash is kept.
+// Live reports name trips by the feed's own ids. These outweigh the timetable, so only a hash is
+// kept.
 import { hashToNumber } from '../ids.js';
 import { fromSteps, IntegerList, toSteps } from './columns.js';
 

@@ -62,7 +62,9 @@ function packTrips(patterns, labels) {
   };
 }
 
-/** Whole patterns with their stops, routes and trips, as columns. docs/timetable.md has the layout. */
+/**
+ * Whole patterns with their stops, routes and trips, as columns. docs/timetable.md has the layout.
+ */
 export function packNetwork(patterns, moreStopFields = []) {
   const stops = createIndex();
   const routes = createIndex();

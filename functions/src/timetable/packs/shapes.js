@@ -13,7 +13,9 @@ function stopToStop({ patterns, calls, stops }, pattern) {
   };
 }
 
-/** `of(pattern)` decodes a pattern's line afresh, with the metres along it of each vertex and stop. */
+/**
+ * `of(pattern)` decodes a pattern's line afresh, with the metres along it of each vertex and stop.
+ */
 export function openShapes(shapes, network) {
   return {
     of(pattern) {
