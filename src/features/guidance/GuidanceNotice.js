@@ -18,7 +18,7 @@ export function GuidanceNotice({ guidance }) {
   const { step, rider, tripQuery, reminder, replanning, replanReason } = guidance;
   const replan = { label: 'Re-plan', onPress: replanning.replan, busy: replanning.isPending };
 
-  if (replanning.cancelled) {
+  if (replanning.cancelled && !(replanning.isReplaced && replanReason)) {
     const text = `${rideName(replanning.cancelled)} is cancelled`;
     const next = replanning.isReplaced
       ? { detail: 'Here is your new plan.', action: { label: 'OK', onPress: replanning.dismiss } }

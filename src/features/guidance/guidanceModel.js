@@ -1,4 +1,4 @@
-// The rules of guidance. Times are epoch milliseconds on the server's clock.
+// The rules of guidance, bar the reminder's. Times are epoch milliseconds on the server's clock.
 //
 // A situation is { itinerary, session, trips, position, now }: `trips` holds the latest known Trip
 // of a ride by its id, and `position` is the rider's last fix, with the time it was `seenAt`.
@@ -16,9 +16,6 @@ const EARLY_ABOARD_METRES = 800;
 const MISSED_AFTER_MS = 90_000;
 const OVERDUE_MS = MINUTE_MS;
 const RESUMABLE_MS = 180 * MINUTE_MS;
-const REMINDER_DRIFT_MS = 20_000;
-// A notification this close to its time may show before it can be cancelled.
-const REMINDER_RACE_MS = 2000;
 
 // A walk has one step. A ride has two: waiting for it, and being on it.
 const FIRST_STEP = 0;
@@ -93,7 +90,7 @@ const cannotLocate = (ride, position) =>
   !isPrecise(position) || ride.mode === 'subway' || ride.mode === 'metro';
 
 // Where a ride comes the same way twice, a position counts only once the vehicle is nearly there.
-function progressAboard({ ride, status }, { position, now }) {
+export function progressAboard({ ride, status }, { position, now }) {
   const progress = progressOn(ride, position);
   const isNearlyThere = status.isLive ? status.stopsLeft <= 2 : now >= status.stopBeforeAt;
   return progress && (isNearlyThere || !passesTwice(ride, position, progress.along))
@@ -181,52 +178,4 @@ export function replanStart(situation) {
   return position
     ? { position }
     : { from: { ...leg.from, name: leg.fromName, stopId: leg.fromStopId } };
-}
-
-function reminderTime(step, situation) {
-  const { kind, ride, status } = step;
-  const { position, now } = situation;
-  const rideMs = toMs(ride.stopBefore.scheduledTime) - toMs(ride.scheduledStartTime);
-  const expected = { at: status.stopBeforeAt, isGuess: !status.isPredicted };
-  // It is set while waiting, since many riders pocket the phone before they get on.
-  if (kind === 'wait') {
-    return {
-      ...expected,
-      at: Math.max(expected.at, now + OVERDUE_MS + (status.isPredicted ? 0 : rideMs)),
-    };
-  }
-
-  const progress = progressAboard(step, situation);
-  const hasReached =
-    progress && (isAt(position, ride.stopBefore) || progress.along >= ride.stopBefore.along);
-  if (status.stopsLeft <= 1 || hasReached) return { at: now };
-  // A tracked vehicle that is still stops away is held up, whatever the clock says.
-  if (status.isLive && status.stopsLeft > 2) return { at: Math.max(expected.at, now + OVERDUE_MS) };
-  if (status.isLive || !progress) return expected;
-  // With no prediction, the rider's own progress shows how late the vehicle is.
-  const msLeft = rideMs * (1 - progress.along / ride.stopBefore.along);
-  return { at: Math.max(expected.at, position.seenAt + msLeft + OVERDUE_MS) };
-}
-
-// The reminder that the present step calls for, as `{ ride, at, isGuess }`, or null for none.
-export function wantedReminder(situation) {
-  const step = currentStep(situation);
-  const { kind, ride, status } = step;
-  if (kind === 'walk' || status.cannotAlight || (kind === 'wait' && status.cannotBoard))
-    return null;
-  return { ride: `${ride.tripId}/${ride.toSeq}`, ...reminderTime(step, situation) };
-}
-
-export const isShown = (reminder, now) =>
-  reminder !== null && reminder.at <= now + REMINDER_RACE_MS;
-
-// Turns the reminder last sent or scheduled into the wanted one: 'keep', 'cancel', 'send' or 'schedule'.
-export function reminderAction(reminder, wanted, now) {
-  if (!wanted) return reminder ? 'cancel' : 'keep';
-  const isSameRide = reminder?.ride === wanted.ride;
-  // When a late vehicle's signal is lost, its last prediction is better than its timetable.
-  if (isSameRide && (isShown(reminder, now) || (wanted.isGuess && wanted.at < reminder.at)))
-    return 'keep';
-  if (isShown(wanted, now)) return 'send';
-  return isSameRide && Math.abs(wanted.at - reminder.at) < REMINDER_DRIFT_MS ? 'keep' : 'schedule';
 }

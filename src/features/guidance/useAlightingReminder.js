@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { currentStep, isShown, reminderAction, wantedReminder } from './guidanceModel';
+import { currentStep } from './guidanceModel';
 import { selectActiveItinerary, useGuidanceStore } from './guidanceStore';
+import { isShown, reminderAction, wantedReminder } from './reminderModel';
 import { GET_OFF_NEXT } from './stepWords';
 
 const remember = (reminder) => useGuidanceStore.setState({ reminder });

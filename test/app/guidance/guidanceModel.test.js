@@ -3,11 +3,10 @@ import {
   cancelledRide,
   isStepDone,
   nextSession,
-  reminderAction,
   replanReason,
   stopsToRide,
-  wantedReminder,
 } from '../../../src/features/guidance/guidanceModel';
+import { reminderAction, wantedReminder } from '../../../src/features/guidance/reminderModel';
 import {
   anItinerary,
   aRide,
@@ -86,6 +85,11 @@ test('a rider who caught an earlier bus is counted down and reminded by position
   expect(stopsToRide(ahead(6))).toEqual({ count: 1, isOnEarlierVehicle: true });
   expect(wantedReminder(ahead(6)).at).toBe(NOW);
   expect(isStepDone(ahead(7))).toBe(true);
+});
+
+test('the reminder is set from the walk to the stop, unless the bus has gone', () => {
+  expect(wantedReminder(situationAt(0, 'walk')).at).toBe(NOW + dueAt(6) * 1000);
+  expect(wantedReminder(situationAt(0, 'walk', { trip: theTrip({ nextSeq: 2 }) }))).toBeNull();
 });
 
 test('a bus that left without the rider offers a new plan', () => {
