@@ -52,3 +52,22 @@ test('the dev panel moves the rider and fails the server, and covers none of the
   await town.wait(30);
   await expect(page.getByText("Couldn't load departures")).toBeVisible();
 });
+
+test('the dev panel carries the rider along the journey being guided', async ({ app, page }) => {
+  await app.open('/search', { dev: { usesDeviceLocation: false } });
+  await page.getByLabel('Search stops and places').fill('Eastfield');
+  await page.getByRole('button', { name: /^Eastfield,/ }).click();
+  await page.getByRole('button', { name: 'Directions to here' }).click();
+  await page.getByRole('button', { name: 'Plan journey' }).click();
+  await page.getByTestId('itinerary').first().click();
+  await page.getByRole('button', { name: 'Start guidance' }).click();
+  await expect(page.getByRole('heading', { name: /^Walk/ })).toBeVisible();
+
+  await app.toggleDevPanel();
+  await app.devPanel.getByRole('button', { name: 'Carry along the itinerary' }).click();
+  const setDown = app.devPanel.getByRole('button', { name: 'Set the rider down' });
+  await expect(setDown).toBeVisible();
+  while (await setDown.isVisible()) await page.clock.fastForward(500);
+  await expect(page.getByText("You've arrived")).toBeVisible();
+  await expect(app.notifications).toHaveText([/^Get off at the next stop/]);
+});
