@@ -56,6 +56,22 @@ test('with nothing learned, the time quoted is a little before the timetable wou
   assertBetween((await town.row('D')).expectedTime, '09:11', '09:11:45');
 });
 
+test('where buses run like clockwork, the margin narrows', async (t) => {
+  const departures = Array.from({ length: 21 }, (_, index) => after('09:00', 20 * index));
+  const town = await startBuses(
+    t,
+    departures.map((leaves) => tripAt(leaves, '7')),
+  );
+  const margins = [];
+  for (const leaves of departures) {
+    await town.report(after(leaves, 2), bus(0.5, { leaves }));
+    const row = (await town.rows('D')).find(({ isRealtime }) => isRealtime);
+    margins.push(instant(row.scheduledTime) - instant(row.expectedTime));
+    await town.report(after(leaves, 13), bus(3.25, { leaves }));
+  }
+  assertWithin(margins.at(-1), 10, margins[0] / 2);
+});
+
 test('traffic met by buses of another line slows the prediction', async (t) => {
   assertWithin(await quotedMinutesFromBToC(await inTraffic(t)), 6.5, 10);
 });

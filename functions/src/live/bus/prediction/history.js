@@ -66,11 +66,16 @@ export function createHistory() {
     return {
       hops: stopIds.map((stopId, seq) => (seq > 0 ? hopInto(stopId, seq) : undefined)),
       operator: hopOn(operatorPage, route.operatorCode),
+      bias: hopOn(operatorPage, `${route.operatorCode} bias`),
+      scatter: hopOn(operatorPage, `${route.operatorCode} scatter`),
       operatorPage,
     };
   }
 
-  /** The hop into each call but the first, and the operator's local pace against its timetable. */
+  /**
+   * The hop into each call but the first. Kept in the same way for the operator in this area are its
+   * pace against its timetable, and the bias and scatter of our predictions.
+   */
   function roadOf(run) {
     if (!roads.has(run.path)) roads.set(run.path, describeRoad(run));
     return roads.get(run.path);

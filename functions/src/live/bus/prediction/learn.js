@@ -3,6 +3,7 @@ import { MINUTE } from '../../../time/london.js';
 import { dwellsAt } from '../matching/layovers.js';
 import { indexAtOrBefore } from '../tracking/places.js';
 import { discountIncident, estimate, momentOf, observe } from './hops.js';
+import { judgeTrial } from './margin.js';
 import { planOf } from './plan.js';
 
 // Across a longer silence there is no telling which hop took the time.
@@ -57,6 +58,8 @@ export function learnFromDrive(history, run, track, from) {
     const isTimed = Math.min(share, 1 - share) * seconds <= LONGEST_GAP_SECONDS / 2;
     const start = startOfHop(run, track, seq);
     if (isTimed && start && at >= start) learnHop(history, run, track, seq, start, at);
+    if (isTimed && seq === track.trial?.seq) judgeTrial(history.roadOf(run), track.trial, at);
+    if (seq >= track.trial?.seq) track.trial = undefined;
     track.reached = isTimed ? { seq, at } : undefined;
   }
 }

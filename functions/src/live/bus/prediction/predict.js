@@ -1,23 +1,24 @@
 import { estimate, momentOf } from './hops.js';
 import { paceOf } from './learn.js';
+import { TRIAL_SECONDS, marginsOf } from './margin.js';
 import { clamp, planOf } from './plan.js';
 
 // A driver who is some minutes late gains this share of the running time, and one early loses it.
 const HURRY = 0.08;
 const HURRY_SECONDS = 200;
-// Missing a bus costs a rider more than waiting for one, so we quote a little before the likeliest.
-const MARGIN = 0.08;
-const LONGEST_MARGIN_SECONDS = 60;
 
-const marginAt = (ahead) => Math.min(LONGEST_MARGIN_SECONDS, MARGIN * ahead);
-
-/** A time for every call of a run: when the bus left it, or when to be there for it. */
+/**
+ * A time for every call of a run: when the bus left it, or when to be there for it.
+ * Puts one of them on trial, unless the track has a trial open.
+ */
 export function predictTimes(history, run, track) {
   const { reachAlong } = run.path;
   const { seconds, waits } = planOf(run);
-  const { hops, operator } = history.roadOf(run);
+  const road = history.roadOf(run);
+  const { hops, operator } = road;
   const moment = momentOf(track.fixedAt);
   const operatorPace = estimate(operator, 1, moment);
+  const marginAt = marginsOf(road, moment);
   const pace = paceOf(track);
 
   const times = track.leftAt.slice();
@@ -37,7 +38,10 @@ export function predictTimes(history, run, track) {
       likeliest += waits[seq] * (due - likeliest);
       if (waits[seq] === 1) certainAt = likeliest;
     }
-    times.push(Math.round(likeliest - marginAt(likeliest - certainAt)));
+    const ahead = likeliest - certainAt;
+    if (!track.trial && ahead >= TRIAL_SECONDS && track.leftAt.length > 0)
+      track.trial = { seq, likeliest, ahead };
+    times.push(Math.max(times[seq - 1] ?? 0, Math.round(likeliest - marginAt(ahead))));
   }
   return times;
 }

@@ -26,6 +26,8 @@ export const newTrack = (vehicle) => ({
   reached: undefined,
   // Seconds that it took over its recent stretch of road, and that other buses take.
   pace: { took: 0, usual: 0 },
+  // A prediction that waits to be compared with what happens.
+  trial: undefined,
 });
 
 /** Until a bus has been seen to move along the run, its place is a guess that can be taken back. */
@@ -44,6 +46,7 @@ function fix(track, report, along) {
 export function jumpTo(track, { path: { leaveAlong } }, report, along) {
   while (along >= leaveAlong[track.leftAt.length]) track.leftAt.push(0);
   track.reached = undefined;
+  track.trial = undefined;
   fix(track, report, along);
 }
 
