@@ -49,6 +49,15 @@ test('a pin opens its board, and Back finds Nearby as it was', async ({ app, pag
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(rows(page).nth(1)).toBeInViewport();
   await expect(page.getByText('Stops near you')).toBeVisible();
+
+  for (const tab of ['Favourites', 'Plan']) {
+    await page.getByTestId(`tab-${tab}`).click();
+    await page.getByTestId('tab-Nearby').click();
+    await rows(page).first().click();
+    await page.clock.runFor(500);
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await expect(rows(page).nth(1)).toBeInViewport();
+  }
 });
 
 test('panning loads the stops of the visible area', async ({ app, page }) => {

@@ -43,12 +43,8 @@ export function MapCanvas({
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   useImperativeHandle(ref, () => ({
-    show: ({ bounds, padding }, duration) =>
-      camera.current.fitBounds(bounds, {
-        padding,
-        duration,
-        easing: duration ? 'ease' : undefined,
-      }),
+    show: (view, duration) =>
+      camera.current.setStop({ ...view, duration, easing: duration ? 'ease' : undefined }),
   }));
 
   useLayoutEffect(() => {

@@ -53,9 +53,10 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: {
+    flexShrink: 0,
     paddingHorizontal: space.xs,
     borderRadius: radius.xs,
     backgroundColor: 'rgba(255, 255, 255, 0.85)',
   },
-  copyright: { flexShrink: 1, fontSize: 10, lineHeight: 16 },
+  copyright: { flexShrink: 1, paddingVertical: space.xxs, fontSize: 10, lineHeight: 12 },
 });

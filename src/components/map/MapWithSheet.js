@@ -12,8 +12,8 @@ import { useMeasuredHeight } from './useMeasuredHeight';
 const BAR_HEIGHT = 54;
 const PEEK_HEIGHT = 112;
 // The strip of map that stays in view under the bar, for the base map's credit.
-const CREDIT_HEIGHT = 32;
-const HALF_PERCENT = 57;
+const CREDIT_HEIGHT = 40;
+const HALF_PERCENT = 58;
 // The default spring counts frames, so it would crawl while a slow phone draws the map.
 const SNAP = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
 const HALF = 1;
@@ -23,8 +23,10 @@ const FULL = 2;
 // `footInset` is the safe area under the sheet, on a screen with no tab bar.
 export function MapWithSheet({ bar, control, footInset = 0, children, ...map }) {
   const barTop = useSafeAreaInsets().top + space.sm;
-  const { height, onLayout } = useMeasuredHeight();
+  const { height, isCollapsed, onLayout } = useMeasuredHeight();
   const [rest, setRest] = useState(HALF);
+  const [firstRest, setFirstRest] = useState(rest);
+  if (isCollapsed && firstRest !== rest) setFirstRest(rest);
   const sheetTop = useSharedValue(height / 2);
 
   const barFoot = barTop + BAR_HEIGHT;
@@ -48,16 +50,19 @@ export function MapWithSheet({ bar, control, footInset = 0, children, ...map }) 
         sheetTop={sheetTop}
         control={rest !== FULL && control}
       />
-      <Sheet
-        index={HALF}
-        snapPoints={snapPoints}
-        topInset={topInset}
-        animationConfigs={SNAP}
-        animatedPosition={sheetTop}
-        onChange={(index) => index >= 0 && setRest(index)}
-      >
-        {children}
-      </Sheet>
+      {/* With no height its resting places coincide, and it would come back at the wrong one. */}
+      {!isCollapsed && (
+        <Sheet
+          index={firstRest}
+          snapPoints={snapPoints}
+          topInset={topInset}
+          animationConfigs={SNAP}
+          animatedPosition={sheetTop}
+          onChange={(index) => index >= 0 && setRest(index)}
+        >
+          {children}
+        </Sheet>
+      )}
     </View>
   );
 }

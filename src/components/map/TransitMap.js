@@ -75,8 +75,8 @@ export function TransitMap({
     ];
     return viewOf(places, { top, bottom }, margin);
   }, [fit, pins, lineData, top, bottom, margin]);
-  const [firstView] = useState(view);
-  const { canvas, onReady } = useMapCamera(fit === null ? null : view, height);
+  const [firstView] = useState({ bounds: view.bounds, padding: view.padding });
+  const { canvas, isReady, onReady } = useMapCamera(fit === null ? null : view, height);
 
   useEffect(() => {
     if (viewport && isFocused)
@@ -102,7 +102,7 @@ export function TransitMap({
         zoomRange={ZOOM_RANGE}
         interactive={interactive}
         onReady={onReady}
-        onGesture={() => onPan?.()}
+        onGesture={() => isReady && onPan?.()}
         onSettle={setViewport}
       >
         <MapShapes id="route-lines" data={lineData} layers={LINE_LAYERS} />

@@ -19,7 +19,7 @@ export function viewOf(places, covered, margin) {
     left: margin.side,
     right: margin.side,
   };
-  if (places.length === 0) return { bounds: GREAT_BRITAIN, padding };
+  if (places.length === 0) return { bounds: GREAT_BRITAIN, padding, isCountry: true };
   const closest = cornersAround(centreOf(boundsOf(places)), CLOSEST_VIEW_METRES);
   return { bounds: boundsOf([...places, ...closest]), padding };
 }

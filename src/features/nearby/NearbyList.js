@@ -8,14 +8,14 @@ import { SheetMessage } from '../../components/map/SheetMessage';
 import { space } from '../../config/theme';
 import { LocationOffNotice } from '../location/LocationOffNotice';
 
-function messageFor(query, subject, emptyTitle) {
+function messageFor(query, emptyTitle) {
   if (query.isOutside)
     return { title: 'Outside coverage area', text: 'Stopside covers England, Scotland and Wales.' };
   if (query.data) return { title: emptyTitle, text: 'Move the map to look further.' };
   return {
     icon: WifiOff,
     title: 'Offline',
-    text: `Nearby ${subject} need a connection. Your favourites are saved.`,
+    text: 'This list will load once you reconnect.',
   };
 }
 
@@ -30,7 +30,7 @@ function NoRows({ query, subject, emptyTitle }) {
   }
   return (
     <View style={{ paddingTop: space.sm }}>
-      <SheetMessage icon={MapPinOff} tone="neutral" {...messageFor(query, subject, emptyTitle)} />
+      <SheetMessage icon={MapPinOff} tone="neutral" {...messageFor(query, emptyTitle)} />
     </View>
   );
 }

@@ -111,6 +111,15 @@ test('panning loads the visible area, and a button returns to the rider', async 
   expect(cameraMoves().length).toBeGreaterThan(movesWhileFree);
 });
 
+test('the camera jumps from the whole country to a first fix, and then follows smoothly', async () => {
+  const app = await openApp({ location: { position: undefined } });
+  await showMap();
+  await app.location.moveTo(RIDER);
+  expect(cameraMoves().at(-1).duration).toBe(0);
+  await app.location.moveTo(northOfRider(30));
+  expect(cameraMoves().at(-1).duration).toBeGreaterThan(0);
+});
+
 test('the app’s own camera move is not taken for a pan', async () => {
   await openNearby([stopAt(40, 'Close')]);
   await moveMap(YORK, { userInteraction: Platform.OS === 'android', animated: true });

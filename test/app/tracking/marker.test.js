@@ -45,6 +45,13 @@ test('it moves from frame to frame without being rendered', async () => {
   expect(renders.size).toBeLessThanOrEqual(2);
 });
 
+test('it catches up quickly once the sheet says "At your stop"', async () => {
+  const app = await track({ along: 1200 });
+  await app.nextPoll({ along: 1490 });
+  await pass(5);
+  expect(markerMetres()).toBeCloseTo(1490, -1);
+});
+
 test('the map shows the rider and their stop', async () => {
   await track();
   expect(shapesOn('rider').features[0].geometry.coordinates).toEqual([RIDER.lon, RIDER.lat]);

@@ -82,6 +82,11 @@ describe('when it can no longer be trusted', () => {
     expect(stopLabels()).toContain('Corn Exchange, your stop, scheduled 09:04');
   });
 
+  test('a bus that is still seen, but has left its route, says so', async () => {
+    await track({ trip: { state: 'signal_lost' }, vehicle: { along: undefined } });
+    expect(approach()).toHaveTextContent(/^09:04ScheduledOff its route/);
+  });
+
   test('offline, tracking says that it is off, nothing is Live, and it recovers', async () => {
     const app = await track({ late: 180 });
     await app.setOnline(false);
