@@ -4,8 +4,8 @@ import { findOppositeStop } from './oppositeStop.js';
 import { byLeavingTime, firstOfEachRoute, linesOf, nameNextOfLine } from './rows.js';
 
 const BOARD_WINDOW = 2 * HOUR;
-const BOARD_ROWS = 20;
-const SUMMARY_ROWS = 3;
+export const BOARD_ROWS = 20;
+const PIN_ROUTES = 3;
 
 /** Assembles what riders see from the first live source that covers a stop, and the alerts. */
 export function createBoards({ liveSources, alerts }) {
@@ -61,15 +61,15 @@ export function createBoards({ liveSources, alerts }) {
       };
     },
 
-    /** For a favourite's card: the next three departures. */
+    /** For a favourite's card: its next `rows` departures. */
     async card(request) {
-      const card = await summary(request, (all) => all.slice(0, SUMMARY_ROWS));
+      const card = await summary(request, (all) => all.slice(0, request.rows));
       return { stop: request.stop, ...card, next: await nextIfEmpty(card.departures, request) };
     },
 
     /** For a row on Nearby: the next of three routes, without calling a feed for each pin. */
     pin: (request) =>
-      summary({ ...request, cachedOnly: true }, (all) => firstOfEachRoute(all, SUMMARY_ROWS)),
+      summary({ ...request, cachedOnly: true }, (all) => firstOfEachRoute(all, PIN_ROUTES)),
 
     async journey({ timetable, tripId, now }) {
       const trip = await timetable.trip(tripId);

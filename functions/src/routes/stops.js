@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { BOARD_ROWS } from '../boards/createBoards.js';
 import { currentTimetable, notFound, parseInput } from '../middleware/refusals.js';
 import { boardAnswer } from './answers.js';
 import {
@@ -36,7 +37,10 @@ const boardQuery = z.object({
   callingAt: stopId.optional(),
 });
 
-const cardsQuery = z.object({ stopIds: listParam(stopIdList) });
+const cardsQuery = z.object({
+  stopIds: listParam(stopIdList),
+  rows: numberParam(1, BOARD_ROWS).default(3),
+});
 
 function parseArea(query) {
   if (query.bbox === undefined) {
@@ -74,12 +78,12 @@ export function stopRoutes({ timetables, boards, clock }) {
     })
 
     .get('/departures', async (request, response) => {
-      const { stopIds } = parseInput(cardsQuery, request.query);
+      const { stopIds, rows } = parseInput(cardsQuery, request.query);
       const timetable = await currentTimetable(timetables);
       const now = clock.now();
       const stops = await Promise.all(stopIds.map((id) => timetable.stop(id)));
       const cards = await Promise.all(
-        stops.filter(Boolean).map((stop) => boards.card({ timetable, stop, now })),
+        stops.filter(Boolean).map((stop) => boards.card({ timetable, stop, now, rows })),
       );
       response.json({
         boards: cards.map(boardAnswer),

@@ -92,6 +92,8 @@ test('cards give three departures each, and name the stops that are gone', async
     [3],
   );
   assert.deepEqual(body.missing, ['999GONE']);
+  const longer = await world.get(`/departures?stopIds=${STOPS.A.id}&rows=12`);
+  assert.equal(longer.body.boards[0].departures.length, 12);
 });
 
 test('bad input gets a refusal that names the cause', async (t) => {
