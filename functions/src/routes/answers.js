@@ -81,5 +81,9 @@ export const vehicleAnswer = (vehicle) => ({
   timestamp: iso(vehicle.timestamp),
   currentStopSeq: vehicle.currentStopSeq,
   along: vehicle.along,
+  previous: vehicle.previous && {
+    along: vehicle.previous.along,
+    timestamp: iso(vehicle.previous.timestamp),
+  },
   estimated: vehicle.estimated,
 });
