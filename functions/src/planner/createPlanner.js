@@ -28,7 +28,8 @@ function checkLive({ graph, runs }, query, journeys, now) {
       .filter(({ rides }) => rides.length > 0)
       .map(({ links }) => links[0]);
     const walks = [...firstWalks, ...query.origins.slice(0, NEAREST_BOARDS)];
-    checks.push(...walks.map(({ stop }) => runs.checkStop(stop)));
+    const setsOut = graph.epoch + query.earliest;
+    checks.push(...walks.map(({ stop, seconds }) => runs.checkStop(stop, setsOut + seconds)));
   }
   return Promise.all(checks);
 }

@@ -35,15 +35,21 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
     log.warn('A plan went without live times', { error: error.message });
   }
 
+  function learn(stop, rows) {
+    for (const row of rows) {
+      const run = findRun(graph, timetabledId(row));
+      if (!run) continue;
+      const position = row.seq ?? run.stops.indexOf(stop);
+      if (runs.get(run.id)?.report?.rows.has(position)) continue;
+      amend(run, { rows: [[position, row]] });
+      hasNews = true;
+    }
+  }
+
   async function readBoard(stopIndex) {
     const stop = await timetable.stop(stopIds[stopIndex]);
     const { departures } = await boards.departuresAt({ timetable, stop, now });
-    for (const row of departures.filter(isNews)) {
-      const run = findRun(graph, timetabledId(row));
-      if (!run) continue;
-      amend(run, { rows: [[row.seq ?? run.stops.indexOf(stopIndex), row]] });
-      hasNews = true;
-    }
+    learn(stopIndex, departures.filter(isNews));
     return departures;
   }
 
@@ -81,8 +87,11 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
       return group(live, (run) => run.pattern);
     },
 
-    /** Learns of every late, early or cancelled run on a stop's board. */
-    checkStop: rowsAt,
+    /** Learns a stop's news, and of any run that is just late enough to be caught at `instant`. */
+    async checkStop(stop, instant) {
+      const isCaught = (row) => row.scheduledTime < instant && instant <= row.expectedTime;
+      learn(stop, (await rowsAt(stop)).filter(isCaught));
+    },
 
     /** Learns a ride's row on its board and, if that is live or missing, all its calls. */
     async checkRide({ run, board }) {

@@ -50,6 +50,12 @@ test('a train that should have gone, but is late, can still be caught', async (t
   assert.deepEqual(times, ['10:22-10:40', '10:40-11:00']);
 });
 
+test('so can one that is only a minute late', async (t) => {
+  const rows = [row(TEN_O_CLOCK, { etd: '10:11' }), row(HALF_PAST)];
+  const { first } = await planOnRailway(t, { rows, at: '10:10:30' });
+  assert.equal(hhmm(first.startTime), '10:11');
+});
+
 test('a connection that a delay breaks gives way to the next', async (t) => {
   const branch = [
     { uid: 'P20001', calls: 'C 10:27, F 10:40' },
