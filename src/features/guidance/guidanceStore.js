@@ -24,8 +24,15 @@ export const useGuidanceStore = createDeviceStore('guidance', {
       startedAt: z.string(),
     }),
   ),
-  // The alighting reminder last sent or scheduled. `id` is the PushService's.
-  reminder: orNull(z.object({ ride: z.string(), at: z.number(), id: z.string().optional() })),
+  // The alighting reminder last sent or scheduled. `at` is by the phone's clock, and `id` the PushService's.
+  reminder: orNull(
+    z.object({
+      ride: z.string(),
+      at: z.number(),
+      id: z.string().optional(),
+      hasShown: z.boolean(),
+    }),
+  ),
 });
 
 export const selectActiveItinerary = ({ itinerary, session }) =>

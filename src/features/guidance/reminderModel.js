@@ -44,7 +44,7 @@ export function wantedReminder(situation) {
 }
 
 export const isShown = (reminder, now) =>
-  reminder !== null && reminder.at <= now + REMINDER_RACE_MS;
+  Boolean(reminder.hasShown) || reminder.at <= now + REMINDER_RACE_MS;
 
 // Turns the reminder last sent or scheduled into the wanted one: 'keep', 'cancel', 'send' or 'schedule'.
 export function reminderAction(reminder, wanted, now) {

@@ -12,21 +12,32 @@ function createScheduler({ push, clock, serverClock }) {
   let isRenewed = false;
   let queue = Promise.resolve();
 
-  async function apply(wanted, stopName) {
+  async function apply(byServerClock, stopName) {
+    // The phone's own clock times a notification, and it may differ from the server's.
+    const now = clock.now();
+    const wanted = byServerClock && {
+      ...byServerClock,
+      at: byServerClock.at + now - serverClock.now(),
+    };
     const { reminder } = useGuidanceStore.getState();
-    const now = serverClock.now();
     const isPending = reminder && !isShown(reminder, now);
+    // Noted for good, so that no correction of a clock can bring it round again.
+    if (reminder && !isPending && !reminder.hasShown) remember({ ...reminder, hasShown: true });
+
     const action = reminderAction(reminder, wanted, now);
     if (action === 'keep' && (isRenewed || !isPending)) return;
     isRenewed = true;
-
     if (isPending) await push.cancelLocal(reminder.id);
     if (action === 'cancel') return remember(null);
-    const at = { send: now, schedule: wanted.at, keep: reminder?.at }[action];
-    // The phone's own clock times a notification, and it may differ from the server's.
-    const when = action === 'send' ? null : new Date(clock.now() + at - now);
-    const id = await push.scheduleLocal(GET_OFF_NEXT, `Your stop is ${stopName}.`, when);
-    return remember({ ride: wanted.ride, at, id });
+
+    const hasShown = action === 'send';
+    const { at } = action === 'keep' ? reminder : wanted;
+    const id = await push.scheduleLocal(
+      GET_OFF_NEXT,
+      `Your stop is ${stopName}.`,
+      hasShown ? null : new Date(at),
+    );
+    return remember({ ride: wanted.ride, at, id, hasShown });
   }
 
   // One at a time, or two could each schedule a reminder. After a failure, the next tick tries again.
@@ -61,7 +72,6 @@ export function useAlightingReminder(situation, isPaused) {
     [schedule],
   );
 
-  const isDue =
-    Boolean(wanted) && reminder?.ride === wanted.ride && isShown(reminder, situation.now);
+  const isDue = Boolean(reminder?.hasShown) && reminder.ride === wanted?.ride;
   return { isDue, isBlocked: hasRide && !isAllowed };
 }

@@ -53,7 +53,7 @@ async function resume(step, { itinerary = anItinerary(), trip = theTrip(), ...op
     reminders() {
       const cancelled = app.push.cancelLocal.mock.calls.flat();
       return app.push.scheduleLocal.mock.calls
-        .filter((_, index) => !cancelled.includes(`local-${index + 1}`))
+        .filter(([, , when], index) => !when || !cancelled.includes(`local-${index + 1}`))
         .map(([, , when]) => (when ? (when - NOW) / 1000 : 'at once'));
     },
   };
@@ -144,6 +144,18 @@ test('the reminder moves with the prediction, and fires once at the stop before'
   await app.move(stopAt(6));
   await app.restart();
   await pass(20);
+  expect(app.reminders()).toEqual(['at once']);
+});
+
+test('a wrong phone clock neither mistimes the reminder nor, once put right, repeats it', async () => {
+  let fastBy = 600;
+  const clock = { now: () => Date.now() + fastBy * 1000 };
+  const app = await resume(RIDING, { trip: theTrip({ nextSeq: 2 }), services: { clock } });
+  expect(app.reminders().map(Math.round)).toEqual([dueAt(6) + fastBy]);
+
+  await app.report({ nextSeq: 7 });
+  fastBy = 0;
+  await pass(40);
   expect(app.reminders()).toEqual(['at once']);
 });
 
