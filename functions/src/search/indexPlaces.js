@@ -5,7 +5,7 @@ import { readOpenNames } from '../feeds/openNames.js';
 import { metresBetween } from '../geo/distance.js';
 import { createIndexBuilder } from './buildIndex.js';
 import { postcodeArea, postcodeLine } from './postcodes.js';
-import { stopProminence, STREET_PROMINENCE, townProminence } from './ranking.js';
+import { POINTS, stopProminence, STREET_PROMINENCE, townProminence } from './ranking.js';
 
 const TOWN_RADIUS_METRES = 20_000;
 const LANDMARK_STOPS = 100;
@@ -45,7 +45,9 @@ export function indexStops(stops, countStops) {
     };
     builder.add(point);
     const alias = modeWords && localName(stop);
-    if (alias && alias !== stop.name) builder.add({ ...point, alias });
+    if (alias && alias !== stop.name) {
+      builder.add({ ...point, alias, prominence: point.prominence + POINTS.alias });
+    }
   }
   return { index: builder.finish() };
 }

@@ -9,6 +9,7 @@ export const POINTS = {
   sameFirstWord: 3,
   near: 26,
   slip: -10,
+  alias: -4,
   code: 200,
 };
 
