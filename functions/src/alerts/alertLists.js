@@ -3,7 +3,7 @@ import { alertAnswer, listAlerts } from './alertAnswer.js';
 import { coverageOf } from './coverage.js';
 import { periodAt } from './periods.js';
 import { MESSAGES_DUE_AFTER } from './stationMessages.js';
-import { isRailStation, isTflStop, localAreaOf } from './stopAreas.js';
+import { isRailStation, isTflStop, localAreaOf } from '../timetable/stopKinds.js';
 import { roamingHits } from './stopHits.js';
 
 // Each may cost a call to Darwin or TfL.

@@ -2,7 +2,7 @@ import { cachedRead } from '../store/cachedRead.js';
 import { alertShelf, NEVER_POLLED, readAlertStatus } from './alertStatus.js';
 import { checksAt } from './coverage.js';
 import { openAlertSet } from './openAlertSet.js';
-import { isRailStation } from './stopAreas.js';
+import { isRailStation } from '../timetable/stopKinds.js';
 import { messageHits, roamingHits } from './stopHits.js';
 
 const REFRESH_SECONDS = 20;

@@ -1,9 +1,9 @@
 import { mode as commonest } from 'd3-array';
 import { DAY } from '../time/london.js';
+import { coverageAreaOf } from './coverage.js';
 import { mergeRepeats } from './mergeRepeats.js';
 import { packAlertSet } from './packAlertSet.js';
 import { LOOK_AHEAD, periodAt } from './periods.js';
-import { coverageAreaOf } from './stopAreas.js';
 
 // The set is made at least once a day, and must still be whole if the job then stops for another.
 const HORIZON = LOOK_AHEAD + 2 * DAY;

@@ -1,9 +1,18 @@
 import { group, min } from 'd3-array';
 import { DAY, MINUTE, toIso } from '../time/london.js';
-import { coverageAreaOf, isRailStation, isTflStop } from './stopAreas.js';
+import { isRailStation, isTflStop, localAreaOf } from '../timetable/stopKinds.js';
 
 const TRUSTED_FOR = 10 * MINUTE;
 export const AREA_COVERED_FOR = 30 * DAY;
+
+/**
+ * The unit in which the bus feed's coverage is counted. Every tram and metro shares the area 940,
+ * and news of Manchester's trams is none of Edinburgh's, so each system counts apart.
+ */
+export function coverageAreaOf(stopId) {
+  if (isRailStation(stopId)) return undefined;
+  return localAreaOf(stopId) ?? stopId.slice(0, 8);
+}
 
 /** When each feed that covers a stop was last read: 0 for never. */
 export function checksAt(stop, { feeds, status, now, messagesCheckedAt = 0 }) {

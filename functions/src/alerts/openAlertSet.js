@@ -1,7 +1,7 @@
 import { bisectLeft, cumsum, min } from 'd3-array';
 import { rulerAt } from '../geo/distance.js';
 import { DEGREE } from './packAlertSet.js';
-import { localAreaOf } from './stopAreas.js';
+import { localAreaOf } from '../timetable/stopKinds.js';
 
 const NO_ALERTS = {
   stops: { id: [], lat: [], lon: [], mode: [], name: [], indicator: [] },

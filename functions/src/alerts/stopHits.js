@@ -2,7 +2,7 @@ import { affects } from './affects.js';
 import { asAlert, isTrailerFor } from './mergeRepeats.js';
 import { isListed } from './periods.js';
 import { placePostedScope } from './placing/createPlacer.js';
-import { isRailStation, isTflStop, isTubeStation } from './stopAreas.js';
+import { isRailStation, isTflStop, isTubeStation } from '../timetable/stopKinds.js';
 
 /** A station's own messages, which may be newer than the published set. */
 export function messageHits(set, notices, now) {

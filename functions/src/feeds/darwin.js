@@ -1,11 +1,13 @@
 // National Rail's Darwin, staff version (LDBSVWS). A platform that the public must not see goes no
 // further than this file.
 import { z } from 'zod';
-import { dayToDate, parseInstant } from '../time/london.js';
+import { dayToDate, MINUTE, parseInstant } from '../time/london.js';
 import { settleTimes } from './darwinTimes.js';
 
 const MODES = { trainServices: 'rail', busServices: 'bus', ferryServices: 'ferry' };
 const UNKNOWN_OPERATOR = 'ZZ';
+// Darwin moves a forecast on, or marks the train Delayed, before it is this far overdue.
+const MOST_OVERDUE = 2 * MINUTE;
 
 const list = z.array(z.any()).nullish();
 const boardSchema = z.looseObject({
@@ -85,18 +87,23 @@ const factsOf = (service) => ({
   delayCode: reasonCode(service.delayReason),
 });
 
-/** A clock that runs ahead of ours must not keep an answer fresh. */
-const generatedAt = (answer, now) => Math.min(parseInstant(answer.generatedAt) || now, now);
+const generationTime = (answer, now) => Math.min(parseInstant(answer.generatedAt) || now, now);
+
+/** An answer ages from when we read it, unless it is plainly a stuck copy of an old one. */
+function seenTime(calls, { generatedAt, now }) {
+  const isOverdue = (call) => !call.hasLeft && call.departure < now - MOST_OVERDUE;
+  return calls.some(isOverdue) ? generatedAt : now;
+}
 
 const endsOf = (row) =>
   [row.currentDestinations, row.destination, row.subsequentLocations?.slice(-1)]
     .map((places) => places?.filter((place) => place?.locationName))
     .find((places) => places?.length > 0) ?? [];
 
-function boardService(row, { board, tiploc, mode, seenAt }) {
+function boardService(row, { board, tiploc, mode, generatedAt }) {
   const point = { ...row, locationName: board.locationName, crs: board.crs, tiploc };
-  const call = settleTimes(callOf(point), { anchor: seenAt, seenAt });
-  const around = { anchor: call.booked, seenAt };
+  const call = settleTimes(callOf(point), { anchor: generatedAt, seenAt: generatedAt });
+  const around = { anchor: call.booked, seenAt: generatedAt };
   const ends = endsOf(row);
   const later = row.subsequentLocations ? callsOf(row.subsequentLocations, around) : undefined;
 
@@ -110,7 +117,6 @@ function boardService(row, { board, tiploc, mode, seenAt }) {
   return {
     ...factsOf(row),
     mode,
-    seenAt,
     destinations: ends.map(placeOf),
     hasLaterCancellation: Boolean(row.futureCancellation),
     earlier: callsOf(row.previousLocations ?? [], around),
@@ -122,25 +128,35 @@ function boardService(row, { board, tiploc, mode, seenAt }) {
 /** A board does not give its own `tiploc`. Without details, a service's `later` calls are undefined. */
 export function parseBoard(board, { tiploc, now }) {
   check(boardSchema, board, 'a station board');
-  const seenAt = generatedAt(board, now);
+  const generatedAt = generationTime(board, now);
   const isWithheld = Boolean(board.servicesAreUnavailable);
   const services = Object.entries(MODES).flatMap(([field, mode]) =>
     (board[field] ?? [])
       .filter((row) => !isWithheld && serviceSchema.safeParse(row).success)
-      .map((row) => boardService(row, { board, tiploc, mode, seenAt })),
+      .map((row) => boardService(row, { board, tiploc, mode, generatedAt })),
   );
-  const hidesPlatforms = Boolean(board.platformsAreHidden);
-  return { seenAt, isWithheld, hidesPlatforms, services, messages: board.nrccMessages ?? [] };
+  const calls = services.map(({ call }) => call);
+  const seenAt = seenTime(calls, { generatedAt, now });
+  return {
+    generatedAt,
+    seenAt,
+    isWithheld,
+    isTruncated: Boolean(board.isTruncated),
+    hidesPlatforms: Boolean(board.platformsAreHidden),
+    services: services.map((service) => ({ ...service, seenAt })),
+    messages: board.nrccMessages ?? [],
+  };
 }
 
 export function parseServiceDetails(details, now) {
   check(detailsSchema, details, "a service's details");
-  const seenAt = generatedAt(details, now);
+  const generatedAt = generationTime(details, now);
+  const calls = callsOf(details.locations, { anchor: generatedAt, seenAt: generatedAt });
   return {
     ...factsOf(details),
     mode: MODES[`${details.serviceType}Services`] ?? 'rail',
-    seenAt,
-    calls: callsOf(details.locations, { anchor: seenAt, seenAt }),
+    seenAt: seenTime(calls, { generatedAt, now }),
+    calls,
   };
 }
 

@@ -2,7 +2,7 @@
 // time at which each was added. Its document is named by the token's hash, so only the token's
 // holder can address it.
 import { createHash } from 'node:crypto';
-import { localAreaOf } from '../alerts/stopAreas.js';
+import { localAreaOf } from '../timetable/stopKinds.js';
 import { DAY } from '../time/london.js';
 
 const COLLECTION = 'subscriptions';

@@ -267,7 +267,20 @@ describe('asking TfL', () => {
   it('takes one call for every station of a line', async (t) => {
     const london = await startLondon(t);
     await Promise.all([...'ABCD'].map(london.board));
+    london.tfl.calls.length = 0;
+    london.setTime('10:59');
+    await Promise.all([...'ABCD'].map(london.board));
     assert.deepEqual(london.tfl.calls, ['victoria']);
+  });
+
+  it('finds a line that the timetable lacks at a station, and keeps it live', async (t) => {
+    const central = { lineId: 'central', lineName: 'Central' };
+    const arrivals = [predict('201', 'C 10:05'), predict('7', 'C 10:06', central)];
+    const london = await startLondon(t, { arrivals });
+    for (const time of ['10:00', '10:03']) {
+      london.setTime(time);
+      assert.deepEqual(rowsOf(await london.board()), ['10:05 live', '10:06 live']);
+    }
   });
 
   it('is by station where a line is not one that we know', async (t) => {

@@ -148,6 +148,15 @@ it("an id for another day's run, or for no run, is not found", async (t) => {
     row.tripId.replace('~201', '~999'),
     'tfl~train',
   ];
+  tfl.calls.length = 0;
   for (const id of ids) assert.equal((await get(`/trips/${id}`)).status, 404);
-  assert.deepEqual(tfl.calls, ['victoria']);
+  assert.deepEqual(tfl.calls, []);
+});
+
+it('a marker comes with where it was 15 s before, so that it moves from the start', async (t) => {
+  const { at } = await follow(t, { arrivals: predict('201', 'B 10:01, C 10:03') });
+  const { vehicle: before } = await at('10:00:00');
+  const { vehicle } = await at('10:00:15');
+  assert.equal(vehicle.previous.along, before.along);
+  assert.ok(vehicle.along > before.along);
 });

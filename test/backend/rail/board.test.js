@@ -121,6 +121,17 @@ describe("Darwin's board over the timetable", () => {
     assert.match((await railway.first()).remark, /may not run/);
   });
 
+  it('warns too when it is the last train, or when none runs, but not beyond a list cut off', async (t) => {
+    const trainServices = [row(TEN_O_CLOCK)];
+    const warnings = async (board) => {
+      const { departures } = await (await startRailway(t, { board })).board();
+      return departures.map(({ remark }) => /may not run/.test(remark));
+    };
+    assert.deepEqual(await warnings({ trainServices }), [false, true]);
+    assert.deepEqual(await warnings({}), [true, true]);
+    assert.deepEqual(await warnings({ trainServices, isTruncated: true }), [false, false]);
+  });
+
   it('takes absent lists for empty ones, and skips a row that is not a service', async (t) => {
     for (const board of [{}, { trainServices: [null, { uid: 7 }], busServices: null }]) {
       const answer = await (await startRailway(t, { board })).board();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { it } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { createMemoryStore } from '../../../dev/memoryStore.js';
 import { createManualClock } from '../../../dev/replay/manualClock.js';
 import { createSharedCache } from '../../../functions/src/live/onDemand/sharedCache.js';
@@ -70,4 +71,24 @@ it('while the store is away, an instance keeps what it has and calls no feed', a
   store.update = () => Promise.reject(new Error('Unavailable'));
   const entry = await cache.read(asking(() => 'newer trains'));
   assert.deepEqual([entry.value, entry.failedAt], ['trains', clock.now()]);
+});
+
+it('many cold keys are all refreshed, though together they take longer than one may', async () => {
+  const cache = start().instance();
+  const keys = [...'abcdefghijkl'];
+  const refresh = async ({ deadline }) => setTimeout(200, deadline > performance.now());
+  const entries = await Promise.all(keys.map((key) => cache.read({ ...asking(refresh), key })));
+  assert.ok(entries.every(({ value, failedAt }) => value && !failedAt));
+});
+
+it('keys behind a refresh that hangs give up with it, and leave no failure for others', async () => {
+  const { instance, clock } = start();
+  const cache = instance();
+  const queued = { ...asking(() => 'trains'), key: 'queued' };
+  const [, entry] = await Promise.all([
+    cache.read(asking(() => new Promise(() => {}))),
+    cache.read(queued),
+  ]);
+  assert.deepEqual([entry.value, entry.failedAt], [undefined, clock.now()]);
+  assert.equal((await cache.read(queued)).value, 'trains');
 });

@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import { metresBetween } from '../../geo/distance.js';
-import { isRailStation, isTflStop, localAreaOf } from '../stopAreas.js';
+import { isRailStation, isTflStop, localAreaOf } from '../../timetable/stopKinds.js';
 import { lineKey } from '../wording.js';
 
 // A station belongs to the area of a bus stop this near.

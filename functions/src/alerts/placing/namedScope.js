@@ -1,4 +1,4 @@
-import { localAreaOf } from '../stopAreas.js';
+import { localAreaOf } from '../../timetable/stopKinds.js';
 import { lineKey } from '../wording.js';
 import { badgeOf, idsOf, stopIdsOf } from './reach.js';
 

@@ -1,6 +1,6 @@
 import { group, least, min, pairs, sum } from 'd3-array';
 import { metresBetween } from '../../geo/distance.js';
-import { isRailStation } from '../stopAreas.js';
+import { isRailStation } from '../../timetable/stopKinds.js';
 
 // Lengths are summed between calls, so a stopping train on the same track measures a little more.
 const SAME_TRACK = 1.15;

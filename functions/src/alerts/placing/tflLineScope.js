@@ -1,11 +1,9 @@
 import { greatest, mean } from 'd3-array';
 import { colourOf } from '../../live/london/tflNetwork.js';
-import { CABLE_CAR, isTflStop } from '../stopAreas.js';
+import { isTflStop, ONE_LINE_NETWORKS } from '../../timetable/stopKinds.js';
 import { lineKey } from '../wording.js';
 import { idsOf, stopIdsOf } from './reach.js';
 
-// TfL counts each of these networks as one line, so its stations are known without a timetable.
-const ONE_LINE_NETWORKS = { dlr: '940GZZDL', tram: '940GZZCR', 'cable-car': CABLE_CAR };
 const TRAIN_OPERATORS = { overground: 'LO', 'elizabeth-line': 'XR' };
 
 /** Some of London's buses run far outside it, and others' buses of the same number run just in. */

@@ -1,6 +1,6 @@
 import { group, mode as commonest } from 'd3-array';
 import { describeAuthor } from '../../feeds/siriSxAreas.js';
-import { localAreaOf } from '../stopAreas.js';
+import { localAreaOf } from '../../timetable/stopKinds.js';
 
 // Authors now and then write about a neighbour's stops.
 const LEAST_HOME_SHARE = 0.15;

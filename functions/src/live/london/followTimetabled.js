@@ -4,9 +4,15 @@ import { HOUR } from '../../time/london.js';
 import { timetabledTrains } from '../rail/timetabledTrains.js';
 import { isTrackClosed } from './closedTrack.js';
 import { runOf } from './followPredicted.js';
-import { hasSameEnd, isLive, matchPredictions, MOST_LATE, plateOf } from './matchPredictions.js';
+import {
+  hasSameEnd,
+  isLive,
+  leaving,
+  matchPredictions,
+  MOST_LATE,
+  plateOf,
+} from './matchPredictions.js';
 import { predictedJourney } from './predictedJourney.js';
-import { leaving } from './stationBoard.js';
 import { colourOf, timetabledLine } from './tflNetwork.js';
 import { wayOf } from './tripIds.js';
 
@@ -59,7 +65,7 @@ export async function followTrain(tfl, request) {
   const trip = { ...request.trip, colour: request.trip.colour ?? colourOf(lineId) };
   const isUnderWay =
     now > stopTimes[0].schedDep - HOUR && now < stopTimes.at(-1).schedArr + MOST_LATE;
-  const [closures, { predictions, feed }] = await Promise.all([
+  const [{ value: closures = [] }, { predictions, feed }] = await Promise.all([
     tfl.closures(request),
     isUnderWay ? tfl.onLine(lineId, request) : { predictions: [], feed: 'ok' },
   ]);

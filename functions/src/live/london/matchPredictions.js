@@ -15,6 +15,13 @@ const DOUBTFUL_COST = 60 * MINUTE;
 
 export const isLive = (prediction, now) => !prediction.fate && isFresh(prediction, now);
 
+/** The predictions of trains that leave one of `stopIds`: a terminus also lists those that end there. */
+export const leaving = (predictions, stopIds) =>
+  predictions.filter(({ stopId, stopName, destinationId, headsign }) => {
+    if (!stopIds.includes(stopId)) return false;
+    return destinationId ? destinationId !== stopId : nameKey(headsign) !== nameKey(stopName);
+  });
+
 /** The national feed's vehicle reference as TfL would give it, if it is a number plate. */
 export const plateOf = (vehicleId) =>
   vehicleId && /^(?=.*\d)[A-Z][A-Z\d]{4,6}$/.exec(tidyPlate(vehicleId))?.[0];
@@ -58,7 +65,7 @@ function candidatesOf(predictions, calls) {
   return new Map(
     predictions.map((prediction) => {
       const own = byHeadsign.get(prediction.headsign);
-      return [prediction, new Set(own.length > 0 ? own : byCompany(prediction))];
+      return [prediction, own.length > 0 ? own : [...new Set(byCompany(prediction))]];
     }),
   );
 }
@@ -76,10 +83,9 @@ function costsOf(prediction, candidates, now) {
     call.status !== 'cancelled' &&
     !plateOf(call.vehicleId) &&
     hasSameEnd(prediction, call);
-  const earliest = Math.max(time - MOST_LATE, ...[...candidates].filter(isBefore).map(dueAt));
+  const earliest = Math.max(time - MOST_LATE, ...candidates.filter(isBefore).map(dueAt));
 
   return (call) => {
-    if (!candidates.has(call)) return Infinity;
     const late = time - dueAt(call);
     // The national feed has told us which bus works this trip.
     const plate = plateOf(call.vehicleId);
@@ -108,11 +114,12 @@ export function matchPredictions({ stopId, predictions, calls, now }) {
     const candidates = candidatesOf(onLine, lineCalls);
     const costs = new Map(onLine.map((one) => [one, costsOf(one, candidates.get(one), now)]));
     const cost = (prediction, call) => costs.get(prediction)(call);
-    for (const pair of pairNearest(onLine, lineCalls, cost)) callOf.set(...pair);
+    const callsFor = (prediction) => candidates.get(prediction);
+    for (const pair of pairNearest(onLine, callsFor, cost)) callOf.set(...pair);
 
     const lastByHeading = new Map();
     for (const prediction of onLine.filter((one) => isLive(one, now))) {
-      for (const heading of Array.from(candidates.get(prediction), headingOf)) {
+      for (const heading of new Set(callsFor(prediction).map(headingOf))) {
         lastByHeading.set(heading, Math.max(prediction.expected, lastByHeading.get(heading) ?? 0));
       }
     }

@@ -24,14 +24,11 @@ function drift(current, old) {
  */
 export function withMemory(current, previous, now) {
   const before = group(previous, identity);
-  const continued = new Set();
-  for (const [key, predictions] of group(current, identity)) {
-    const pairs = pairNearest(predictions, before.get(key) ?? [], drift);
-    for (const prediction of predictions) {
-      prediction.firstExpected = pairs.get(prediction)?.firstExpected ?? prediction.expected;
-      continued.add(pairs.get(prediction));
-    }
+  const pairs = pairNearest(current, (one) => before.get(identity(one)) ?? [], drift);
+  for (const prediction of current) {
+    prediction.firstExpected = pairs.get(prediction)?.firstExpected ?? prediction.expected;
   }
+  const continued = new Set(pairs.values());
 
   const fateOf = ({ expected }) => (expected <= now + NEARLY_DUE_SECONDS ? 'left' : 'lost');
   const vanished = previous

@@ -1,8 +1,7 @@
-// Which stops and lines are TfL's, and what TfL calls them.
+// TfL's lines, and what it calls them.
+import { LRUCache } from 'lru-cache';
+import { isOnNetwork, isRailStation } from '../../timetable/stopKinds.js';
 
-// The Tube, the DLR and the trams, then two Tube stations whose codes follow no pattern.
-const STATION_ID = /^940GZZ(LU|DL|CR|BPSUST|NEUGST)/;
-const LONDON_BUS_STOP_ID = /^490/;
 // As far as the Overground and the Elizabeth line reach.
 const TFL_RAIL_BOX = { west: -1, east: 0.35, south: 51.35, north: 51.72 };
 
@@ -19,10 +18,6 @@ export const ELIZABETH_LINE = { lineId: 'elizabeth', lineName: 'Elizabeth line',
 const OVERGROUND = 'overground';
 const RAIL_LINES = { XR: ELIZABETH_LINE.lineId, LO: OVERGROUND };
 
-export const isTflStation = (stopId) => STATION_ID.test(stopId);
-export const isLondonBusStop = (stopId) => LONDON_BUS_STOP_ID.test(stopId);
-export const isRailStation = (stopId) => stopId.startsWith('910G');
-
 export function mayHaveTflTrains({ id, lat, lon }) {
   const { west, east, south, north } = TFL_RAIL_BOX;
   return isRailStation(id) && lon > west && lon < east && lat > south && lat < north;
@@ -31,13 +26,17 @@ export function mayHaveTflTrains({ id, lat, lon }) {
 /** The line of a timetabled route, call or trip that serves `stopId`, as `lineOf` a prediction. */
 export function timetabledLine({ routeShortName, shortName, operatorCode }, stopId) {
   if (isRailStation(stopId)) return RAIL_LINES[operatorCode];
-  if (stopId.startsWith('940GZZDL')) return 'dlr';
-  if (stopId.startsWith('940GZZCR')) return 'tram';
+  if (isOnNetwork(stopId, 'dlr')) return 'dlr';
+  if (isOnNetwork(stopId, 'tram')) return 'tram';
   return (routeShortName ?? shortName)
     .toLowerCase()
     .replace(/ (and|line)\b/g, '')
     .replace(/[^a-z0-9]+/g, '-');
 }
+
+export const linesAt = (stop, routes) => [
+  ...new Set(routes.map((one) => timetabledLine(one, stop.id))),
+];
 
 export const lineOf = ({ lineId, mode }) =>
   mode === 'rail' && lineId !== ELIZABETH_LINE.lineId ? OVERGROUND : lineId;
@@ -63,9 +62,15 @@ export function routeOf(prediction, routes) {
   };
 }
 
+// A board compares a few names hundreds of times.
+const nameKeys = new LRUCache({
+  max: 5000,
+  memoMethod: (name) =>
+    name
+      .toLowerCase()
+      .replaceAll('&', 'and')
+      .replace(/\(.*?\)|[^a-z0-9]/g, ''),
+});
+
 /** A name reduced so that TfL's signs and the timetable agree on it. */
-export const nameKey = (name = '') =>
-  name
-    .toLowerCase()
-    .replaceAll('&', 'and')
-    .replace(/\(.*?\)|[^a-z0-9]/g, '');
+export const nameKey = (name = '') => nameKeys.memo(name);

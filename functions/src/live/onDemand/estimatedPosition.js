@@ -1,4 +1,4 @@
-import { LIVE_SECONDS, MARKER_SECONDS } from '../bus/limits.js';
+import { LIVE_SECONDS, MARKER_SECONDS, POLL_SECONDS } from '../bus/limits.js';
 import { pointAlong } from './tripLine.js';
 
 function progressAt(timeline, time) {
@@ -20,12 +20,14 @@ export function estimatePosition({ trip, timeline, vehicleId, seenAt, now }) {
   if (timeline.length === 0 || trip.stopTimes.length < 2 || now > seenAt + MARKER_SECONDS) {
     return undefined;
   }
-  const progress = progressAt(timeline, Math.min(now, seenAt + LIVE_SECONDS));
+  const progressBy = (time) => progressAt(timeline, Math.min(time, seenAt + LIVE_SECONDS));
+  const progress = progressBy(now);
   return {
     vehicleId,
     tripId: trip.id,
     timestamp: seenAt,
     estimated: true,
+    previous: { along: progressBy(now - POLL_SECONDS).along, timestamp: seenAt - POLL_SECONDS },
     ...progress,
     ...pointAlong(trip.polyline, progress.along),
   };

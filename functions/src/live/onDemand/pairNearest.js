@@ -1,11 +1,11 @@
 /**
- * Pairs each item with one candidate at most, the cheapest pairs first, and gives a Map from item
- * to candidate. `costOf(item, candidate)` is Infinity for two that cannot be the same thing.
+ * Pairs each item with one of `candidatesOf(item)` at most, the cheapest pairs first, and gives a
+ * Map from item to candidate. `costOf` is Infinity for two that cannot be the same thing.
  */
-export function pairNearest(items, candidates, costOf) {
+export function pairNearest(items, candidatesOf, costOf) {
   const options = [];
   for (const item of items) {
-    for (const candidate of candidates) {
+    for (const candidate of candidatesOf(item)) {
       const cost = costOf(item, candidate);
       if (cost < Infinity) options.push({ item, candidate, cost });
     }

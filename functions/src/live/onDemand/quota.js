@@ -1,14 +1,14 @@
 import pLimit from 'p-limit';
-import { MINUTE } from '../../time/london.js';
+import { backOffBy } from '../../feeds/backOff.js';
+import { HOUR, MINUTE } from '../../time/london.js';
 
 // Short windows keep a burst at the end of one minute from adding to a burst at the start of the next.
 const WINDOW_SECONDS = 15;
 // An instance draws several calls at once, which keeps the shared document quiet.
 const CALLS_PER_DRAW = 5;
 const MINOR_SHARE = 2 / 3;
-const FIRST_PAUSE_SECONDS = 30;
-const LONGEST_PAUSE_SECONDS = 5 * MINUTE;
-const LONGEST_RETRY_AFTER_SECONDS = 60 * MINUTE;
+const LONGEST_PAUSE = 5 * MINUTE;
+const pauseAfter = backOffBy([30, 60, 120, 240, LONGEST_PAUSE], HOUR);
 
 /** One publisher's allowance of calls, and any pause after a refusal, for all instances together. */
 export function createQuota({ store, clock }, { publisher, callsPerMinute }) {
@@ -62,19 +62,15 @@ export function createQuota({ store, clock }, { publisher, callsPerMinute }) {
       !hasDrawn(currentWindow()) && callsLeft(currentWindow(), isMinor) <= 0,
 
     /** Pauses every instance, for twice as long as the last time if that was not enough. */
-    backOff: (retryAfter = 0) =>
+    backOff: (retryAfter) =>
       oneAtATime(async () => {
         drawn = {};
         const now = clock.now();
         await store.update(path, (current) => {
           known = current ?? {};
           if (now < known.pausedUntil) return undefined;
-          const isRepeat = now < known.pausedUntil + LONGEST_PAUSE_SECONDS;
-          const pause = isRepeat
-            ? Math.min(2 * known.pause, LONGEST_PAUSE_SECONDS)
-            : FIRST_PAUSE_SECONDS;
-          const asked = Math.min(retryAfter, LONGEST_RETRY_AFTER_SECONDS);
-          known = { ...known, pause, pausedUntil: now + Math.max(pause, asked) };
+          const refusals = now < known.pausedUntil + LONGEST_PAUSE ? known.refusals + 1 : 1;
+          known = { ...known, refusals, pausedUntil: now + pauseAfter(refusals, retryAfter) };
           return known;
         });
       }),

@@ -3,10 +3,12 @@ import { LRUCache } from 'lru-cache';
 import pTimeout from 'p-timeout';
 import { decodePack, encodePack, PART_BYTES } from '../../store/packs.js';
 import { HOUR } from '../../time/london.js';
+import { createTurns } from './turns.js';
 
 // A board is promised within 3 s. These are real time, whatever clock is handed in.
 const FEED_MS = 1900;
 const ANSWER_MS = 2300;
+const SLOW_MS = 1800;
 const LOOK_AGAIN_MS = 150;
 
 // If the instance that claimed a refresh dies, another takes over after this long.
@@ -26,8 +28,10 @@ const pathOf = (key) => `feedCache/1-${key}`;
  * document and calls the feed. A failed refresh keeps the last good value.
  *
  * An entry is `{ value, failedAt }`: neither before the first refresh, and both after a bad one.
+ * Its `edition` changes with each refresh.
  */
-export function createSharedCache({ store, clock, log }) {
+export function createSharedCache({ store, clock, log }, { refreshesAtOnce = 1 } = {}) {
+  const inTurn = createTurns({ atOnce: refreshesAtOnce, slowMs: SLOW_MS });
   const entries = new LRUCache({ maxSize: PACKED_BYTES_IN_MEMORY });
   const underWay = new Map();
 
@@ -37,7 +41,7 @@ export function createSharedCache({ store, clock, log }) {
     // Firestore deletes an expired document only within a day or so.
     const value = bytes && now < dueAt + KEEP_SECONDS ? decodePack(bytes) : undefined;
     const goodUntil = isClaimed ? 0 : dueAt + (isMine ? 0 : HEAD_START_SECONDS);
-    const entry = { value, failedAt, isMine, goodUntil, lookedAt: now };
+    const entry = { value, failedAt, edition: dueAt, isMine, goodUntil, lookedAt: now };
     entries.set(key, entry, { size: 200 + (bytes?.length ?? 0) });
     return entry;
   }
@@ -47,12 +51,14 @@ export function createSharedCache({ store, clock, log }) {
     return { ...fields, dueAt, expiresAt: new Date((dueAt + KEEP_SECONDS) * 1000) };
   }
 
-  async function refreshed({ key, seconds, retrySeconds = RETRY_SECONDS, refresh }, document) {
+  async function refreshed(request, document) {
+    const { key, seconds, secondsFor, retrySeconds = RETRY_SECONDS, refresh } = request;
     const previous = remember(key, document).value;
     try {
-      const bytes = encodePack(await refresh({ previous, deadline: performance.now() + FEED_MS }));
+      const value = await refresh({ previous, deadline: performance.now() + FEED_MS });
+      const bytes = encodePack(value);
       if (bytes.length > PART_BYTES) throw new Error('The answer is too large to keep');
-      return dueIn(seconds, { bytes });
+      return dueIn(seconds ?? secondsFor(value), { bytes });
     } catch (error) {
       log.warn('A live feed could not be read', { reason: error.message });
       return dueIn(retrySeconds, { bytes: previous && document.bytes, failedAt: clock.now() });
@@ -82,25 +88,36 @@ export function createSharedCache({ store, clock, log }) {
     return remember(request.key, document, Boolean(isMine));
   }
 
-  /** Callers share one run of `work`, and get the last entry if it fails or is slow. */
-  function shared(name, key, work) {
-    if (!underWay.has(name)) {
-      const answer = pTimeout(work(), { milliseconds: ANSWER_MS }).catch((error) => {
-        log.warn('The feed cache could not be reached', { reason: error.message });
-        return { ...entries.get(key), failedAt: clock.now() };
-      });
-      underWay.set(
-        name,
-        answer.finally(() => underWay.delete(name)),
-      );
-    }
+  /** Callers share one run of `work`. */
+  function shared(name, work) {
+    const forget = () => underWay.delete(name);
+    if (!underWay.has(name)) underWay.set(name, work().finally(forget));
     return underWay.get(name);
   }
+
+  /** Gives the last entry if `loading` fails or is slow. */
+  const inTime = (key, loading) =>
+    pTimeout(loading, { milliseconds: ANSWER_MS }).catch((error) => {
+      log.warn('The feed cache could not be reached', { reason: error.message });
+      return { ...entries.get(key), failedAt: clock.now() };
+    });
 
   function peek(key) {
     const entry = entries.get(key);
     if (clock.now() < entry?.lookedAt + PEEK_SECONDS) return entry;
-    return shared(`peek ${key}`, key, async () => remember(key, await store.get(pathOf(key))));
+    const load = async () => remember(key, await store.get(pathOf(key)));
+    return shared(`peek ${key}`, () => inTime(key, load()));
+  }
+
+  // The time allowed runs from a refresh's turn. One that is never made has failed for this caller
+  // alone, and costs no write.
+  async function refreshInTurn({ isHeldBack, ...request }) {
+    const { key } = request;
+    const asFailed = (entry) => ({ ...entry, failedAt: clock.now() });
+    const entry = await inTurn(async () =>
+      isHeldBack?.() ? asFailed(await peek(key)) : inTime(key, claimOrFollow(request)),
+    );
+    return entry ?? asFailed(entries.get(key));
   }
 
   return {
@@ -108,17 +125,15 @@ export function createSharedCache({ store, clock, log }) {
     held: (key) => entries.get(key) ?? {},
 
     /**
-     * The entry for `key`, made anew by `refresh({ previous, deadline })` once in `seconds`.
-     * With `cachedOnly` it is whatever some instance last stored. So it is when the feed
-     * `isHeldBack` by its quota, which counts as a failure but costs no write.
+     * The entry for `key`, made anew by `refresh({ previous, deadline })` once in `seconds`, or in
+     * `secondsFor(value)`. With `cachedOnly`, or while the feed `isHeldBack()`, it is whatever some
+     * instance last stored.
      */
     async read(request) {
-      const { key, cachedOnly, isHeldBack } = request;
+      const { key, cachedOnly } = request;
       const entry = entries.get(key);
       if (clock.now() < entry?.goodUntil) return entry;
-      if (cachedOnly) return peek(key);
-      if (isHeldBack) return { ...(await peek(key)), failedAt: clock.now() };
-      return shared(key, key, () => claimOrFollow(request));
+      return cachedOnly ? peek(key) : shared(key, () => refreshInTurn(request));
     },
   };
 }

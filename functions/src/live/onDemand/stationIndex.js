@@ -1,7 +1,6 @@
 const indexes = new WeakMap();
 
-async function load(timetable) {
-  const all = await timetable.stations();
+function indexOf(all) {
   const keysOf = ({ id, code, otherIds = [] }) => [...otherIds, id, code].filter(Boolean);
   const byKey = new Map(all.flatMap((station) => keysOf(station).map((key) => [key, station])));
   return {
@@ -13,11 +12,8 @@ async function load(timetable) {
 }
 
 /** Every railway, metro and tram station of a timetable, by the names that live feeds use. */
-export function stationIndex(timetable) {
-  if (!indexes.has(timetable)) {
-    const loading = load(timetable);
-    loading.catch(() => indexes.delete(timetable));
-    indexes.set(timetable, loading);
-  }
-  return indexes.get(timetable);
+export async function stationIndex(timetable) {
+  const all = await timetable.stations();
+  if (!indexes.has(all)) indexes.set(all, indexOf(all));
+  return indexes.get(all);
 }

@@ -1,18 +1,15 @@
-const alphabetical = new Intl.Collator('en-GB');
+import { sort } from 'd3-array';
 
-/** Adds the stations that a board's trains go on to, and keeps the rows that reach `callingAt`. */
-export function withCallingPoints(board, { callingAt, cachedOnly }) {
-  if (cachedOnly) return board;
+/** The stations that a board's trains go on to, by name. */
+export function callingPointsOf(rows) {
   const names = new Map();
-  for (const { onward } of board.departures) {
+  for (const { onward } of rows) {
     for (const { id, name } of onward) names.set(id, name);
   }
-  const goesThere = ({ onward }) => !callingAt || onward.some(({ id }) => id === callingAt);
-  return {
-    ...board,
-    departures: board.departures.filter(goesThere),
-    callingPoints: Array.from(names, ([id, name]) => ({ id, name })).sort((a, b) =>
-      alphabetical.compare(a.name, b.name),
-    ),
-  };
+  const points = Array.from(names, ([id, name]) => ({ id, name }));
+  return sort(points, ({ name }) => name.toLowerCase());
 }
+
+/** Every row, when no station is asked for. */
+export const rowsCallingAt = (rows, stopId) =>
+  stopId ? rows.filter(({ onward }) => onward.some(({ id }) => id === stopId)) : rows;

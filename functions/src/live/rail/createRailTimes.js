@@ -1,47 +1,47 @@
-import { asScheduled, SCHEDULED_GRACE_SECONDS } from '../../boards/scheduled.js';
+import { isRailStation } from '../../timetable/stopKinds.js';
 import { feedOf } from '../onDemand/forecasts.js';
-import { createSharedCache } from '../onDemand/sharedCache.js';
-import { withCallingPoints } from './callingPoints.js';
+import { createRecentBoards } from '../onDemand/recentBoards.js';
+import { callingPointsOf, rowsCallingAt } from './callingPoints.js';
 import { createDarwinClient } from './darwinClient.js';
 import { parseExtraTripId } from './extraTrains.js';
 import { followExtra, followTimetabled } from './followTrain.js';
 import { railRows } from './railBoard.js';
 import { createStationReports } from './stationReports.js';
-import { timetabledTrains } from './timetabledTrains.js';
+import { scheduledTrains } from './timetabledTrains.js';
 import { createTrainReports } from './trainReports.js';
+
+function boardFeedOf(entry, request) {
+  if (!entry) return 'none';
+  // A board that Darwin withholds is empty, which must not read as "no trains".
+  return entry.value?.isWithheld ? 'failed' : feedOf(entry, request);
+}
 
 /** The live source for National Rail stations: Darwin over the timetable, or that alone with no key. */
 export function createRailTimes(outside) {
   const { feeds } = outside;
-  const cache = createSharedCache(outside);
-  const darwin = createDarwinClient({ ...outside, cache });
-  const stationReports = createStationReports({ ...outside, cache, darwin });
-  const readTrain = createTrainReports({ ...outside, cache, darwin, stationReports });
+  const darwin = createDarwinClient(outside);
+  const stationReports = createStationReports({ ...outside, darwin });
+  const readTrain = createTrainReports({ ...outside, darwin, stationReports });
+  const boardFor = createRecentBoards();
 
-  async function rowsAt(request) {
-    const { timetable, stop, now, until } = request;
-    if (!feeds.railBoards) {
-      const trains = await timetabledTrains(
-        timetable,
-        stop.id,
-        now - SCHEDULED_GRACE_SECONDS,
-        until,
-      );
-      return { departures: trains.map(asScheduled), feed: 'none' };
-    }
-    const entry = await stationReports.read(stop, request);
+  async function board(request) {
+    const entry = feeds.railBoards && (await stationReports.read(request.stop, request));
+    const { departures, callingPoints } = await boardFor(request, [entry?.edition], async () => {
+      const rows = await (entry ? railRows(request, entry.value) : scheduledTrains(request));
+      return { departures: rows, callingPoints: request.cachedOnly ? [] : callingPointsOf(rows) };
+    });
     return {
-      departures: await railRows({ ...request, report: entry.value }),
-      // A board that Darwin withholds is empty, which must not read as "no trains".
-      feed: entry.value?.isWithheld ? 'failed' : feedOf(entry, request),
+      departures: rowsCallingAt(departures, request.callingAt),
+      callingPoints,
+      feed: boardFeedOf(entry, request),
     };
   }
 
   return {
-    coversStop: (stop) => stop.id.startsWith('910G'),
+    coversStop: (stop) => isRailStation(stop.id),
     coversTrip: (tripId, trip) => Boolean(trip ? trip.uid : parseExtraTripId(tripId)),
 
-    board: async (request) => withCallingPoints(await rowsAt(request), request),
+    board,
 
     async journey(request) {
       const { trip, tripId } = request;

@@ -2,11 +2,12 @@ import { parseBoard, parseReasons, parseServiceDetails } from '../../feeds/darwi
 import { toDarwinTime } from '../../feeds/darwinTimes.js';
 import { DAY, MINUTE } from '../../time/london.js';
 import { createFeedClient } from '../onDemand/feedClient.js';
+import { createSharedCache } from '../onDemand/sharedCache.js';
 
-// Darwin publishes no quota, but refuses a few of some 30 calls made at once.
-const DARWIN_LIMITS = { publisher: 'darwin', callsPerMinute: 600, callsAtOnce: 6 };
+// Darwin publishes no quota, but refuses a few of some 30 calls made at once. A refresh makes two.
+const DARWIN_LIMITS = { publisher: 'darwin', callsPerMinute: 600, refreshesAtOnce: 8 };
 
-const MOST_ROWS = 149;
+export const MOST_ROWS = 149;
 const MOST_ROWS_WITH_CALLS = 9;
 
 const tiplocOf = ({ id }) => id.replace('910G', '');
@@ -19,8 +20,11 @@ function boardPath(station, withCalls) {
 }
 
 /** The calls that we make to Darwin. `options` are a feed client's `deadline` and `isMinor`. */
-export function createDarwinClient({ store, clock, feeds, cache }) {
-  const client = createFeedClient({ store, clock }, DARWIN_LIMITS);
+export function createDarwinClient(outside) {
+  const { clock, feeds } = outside;
+  const client = createFeedClient(outside, DARWIN_LIMITS);
+  // Read in the course of other refreshes, so it must not wait for a turn behind them.
+  const reasonCache = createSharedCache(outside);
 
   return {
     /** `services` is P for trains, B for buses or S for ships. */
@@ -48,7 +52,7 @@ export function createDarwinClient({ store, clock, feeds, cache }) {
       const refresh = ({ deadline }) =>
         client.get(feeds.railReasons, { deadline, parse: parseReasons });
       const request = { key: 'reasons', seconds: DAY, retrySeconds: 2 * MINUTE, refresh };
-      const { value: reasons } = feeds.railReasons ? await cache.read(request) : {};
+      const { value: reasons } = feeds.railReasons ? await reasonCache.read(request) : {};
       return (service) => ({
         ...service,
         cancelReason: reasons?.[service.cancelCode]?.cancelled,
@@ -56,7 +60,8 @@ export function createDarwinClient({ store, clock, feeds, cache }) {
       });
     },
 
-    isHeldBack: client.isHeldBack,
+    cached: client.cached,
+    held: client.held,
     health: () => client.health([feeds.railBoards, feeds.railServices, feeds.railReasons]),
   };
 }

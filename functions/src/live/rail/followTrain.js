@@ -1,6 +1,6 @@
 import { likelyRid } from '../../feeds/darwin.js';
 import { dayToDate, HOUR, londonDay } from '../../time/london.js';
-import { isFresh } from '../onDemand/forecasts.js';
+import { feedOf } from '../onDemand/forecasts.js';
 import { stationIndex } from '../onDemand/stationIndex.js';
 import { routeThrough } from '../onDemand/tripLine.js';
 import { extraRoute } from './extraTrains.js';
@@ -11,10 +11,6 @@ import { uidsOf } from './timetabledTrains.js';
 const ASK_WITHIN = 12 * HOUR;
 
 const isNear = (start, end, now) => now > start - ASK_WITHIN && now < end + ASK_WITHIN;
-
-// That Darwin does not know a train is an answer too.
-const feedOf = ({ value, failedAt }, now) =>
-  isFresh(value, now) || (!value && !failedAt) ? 'ok' : 'failed';
 
 export async function followTimetabled({ timetable, trip, readTrain, now }) {
   const stations = await stationIndex(timetable);
@@ -40,7 +36,9 @@ function publicJourney(request, entry) {
   if (request.reports.some((report) => !report.isPassenger)) return null;
   const journey = railJourney(request);
   if (journey.trip.stopTimes.length === 0) return null;
-  return { ...journey, feed: feedOf(entry, request.now) };
+  // That Darwin does not know a train is an answer too.
+  const isUnknown = !entry.value && !entry.failedAt;
+  return { ...journey, feed: isUnknown ? 'ok' : feedOf(entry, request) };
 }
 
 function tripFrom(report, { tripId, stations }) {

@@ -5,9 +5,7 @@ import { estimatePosition } from '../onDemand/estimatedPosition.js';
 import { isFresh } from '../onDemand/forecasts.js';
 import { pairNearest } from '../onDemand/pairNearest.js';
 import { changesIn, remarkOn } from './remarks.js';
-
-const bookedAt = (stop) => stop.schedDep ?? stop.schedArr;
-const timeOf = (call) => call.departure ?? call.arrival;
+import { bookedAt, delayAt, timelineOf, timeOf } from './trainTimeline.js';
 
 /** Each of the trip's stops with Darwin's `call` there, which is empty where it has said nothing. */
 function pairCalls(trip, reports, stations) {
@@ -17,7 +15,7 @@ function pairCalls(trip, reports, stations) {
       stations.byDarwinPlace(call)?.id === stop.stopId
         ? Math.abs(call.booked - bookedAt(stop))
         : Infinity;
-    const pairs = pairNearest(calls, points, distance);
+    const pairs = pairNearest(calls, () => points, distance);
     const paired = new Set(pairs.values());
     for (const [call, point] of pairs) {
       point.call = settleTimes(call, { anchor: bookedAt(point.stop), seenAt });
@@ -29,34 +27,6 @@ function pairCalls(trip, reports, stations) {
     }
   }
   return points;
-}
-
-const moment = ({ stop }, arrival, departure) => ({ ...stop, arrival, departure });
-
-/** Between the last point that the train has reached and the next, which only a report lets it pass. */
-function timelineFrom(reached, next) {
-  const leftAt = reached.call.departure ?? bookedAt(reached.stop) + delayAt(next);
-  const dueAt = next && (next.call.arrival ?? next.call.departure);
-  if (!reached.call.hasLeft || !next) return [moment(reached, 0, Infinity)];
-  return [moment(reached, 0, leftAt), moment(next, dueAt ?? Infinity, Infinity)];
-}
-
-const delayAt = (point) => timeOf(point?.call ?? {}) - point?.call.booked || 0;
-
-function timelineOf(running, now) {
-  const reached = running.findLastIndex(({ call }) => call.hasArrived);
-  if (reached >= 0) return timelineFrom(running[reached], running[reached + 1]);
-
-  // A board says nothing of the stops before its own, so they are taken to be as late as it is.
-  const first = running.findIndex(({ call }) => call.booked);
-  if (first <= 0 || !timeOf(running[first].call)) return [];
-  const { call } = running[first];
-  const delay = delayAt(running[first]);
-  const before = running
-    .slice(0, first)
-    .map((point) => moment(point, point.stop.schedArr + delay, bookedAt(point.stop) + delay));
-  if (now < before[0].departure) return [];
-  return [...before, moment(running[first], call.arrival ?? call.departure, Infinity)];
 }
 
 function describeStop({ stop, call }, { isLive, isLast, currentSeq }) {

@@ -1,7 +1,11 @@
+import { max } from 'd3-array';
 import { HOUR, MINUTE } from '../../time/london.js';
+import { MOST_ROWS } from './darwinClient.js';
 
 const STATION_SECONDS = 30;
 export const WINDOW_MINUTES = 120;
+// A late train near the end of the window may lie beyond it.
+const EDGE_MINUTES = 15;
 
 const keyOf = (station) => `station-${station.id}`;
 const identity = ({ rid, call }) => `${rid} ${call.booked}`;
@@ -26,8 +30,16 @@ function remembered(previous, services, now) {
     });
 }
 
-/** What Darwin says of each station: `{ seenAt, isWithheld, hidesPlatforms, services }`, as a cache entry. */
-export function createStationReports({ darwin, cache, clock, log, onStationMessages }) {
+/** The booked time up to which a board lists every train. */
+function completeUntil({ services, isTruncated, generatedAt }) {
+  const isCutOff = isTruncated || services.length >= MOST_ROWS;
+  return isCutOff
+    ? max(services, ({ call }) => call.booked)
+    : generatedAt + (WINDOW_MINUTES - EDGE_MINUTES) * MINUTE;
+}
+
+/** What Darwin says of each station, as a cache entry: its board, and how far that is complete. */
+export function createStationReports({ darwin, clock, log, onStationMessages }) {
   async function askDarwin(station, deadline) {
     const query = { station, from: clock.now(), minutes: WINDOW_MINUTES };
     const ask = (more) => darwin.board({ ...query, ...more }, { deadline });
@@ -45,7 +57,8 @@ export function createStationReports({ darwin, cache, clock, log, onStationMessa
     // Only a board with details, which holds nine trains, says which stops a train will miss.
     const missesStops = ({ hasLaterCancellation, later }) => hasLaterCancellation && !later;
     const detailed = board.services.some(missesStops) ? await withCalls('P') : [];
-    return { ...board, services: distinct([...board.services, ...buses, ...detailed]) };
+    const services = distinct([...board.services, ...buses, ...detailed]);
+    return { ...board, services, completeUntil: completeUntil(board) };
   }
 
   async function refresh(station, { previous, deadline }) {
@@ -53,7 +66,7 @@ export function createStationReports({ darwin, cache, clock, log, onStationMessa
       askDarwin(station, deadline),
       darwin.reasonWording(),
     ]);
-    if (board.seenAt < previous?.seenAt) return previous;
+    if (board.generatedAt < previous?.generatedAt) return previous;
     await onStationMessages(station, messages).catch((error) =>
       log.warn("A station's messages could not be stored", { reason: error.message }),
     );
@@ -63,14 +76,13 @@ export function createStationReports({ darwin, cache, clock, log, onStationMessa
 
   return {
     read: (station, { cachedOnly }) =>
-      cache.read({
+      darwin.cached({
         key: keyOf(station),
         seconds: STATION_SECONDS,
         cachedOnly,
-        isHeldBack: darwin.isHeldBack({}),
         refresh: (context) => refresh(station, context),
       }),
 
-    held: (station) => cache.held(keyOf(station)),
+    held: (station) => darwin.held(keyOf(station)),
   };
 }

@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import { asScheduled, SCHEDULED_GRACE_SECONDS } from '../../boards/scheduled.js';
 
 /** A through portion of a train that divides or joins runs under two UIDs in turn. */
 export const uidsOf = ({ uid }) => uid?.split('_') ?? [];
@@ -42,4 +43,10 @@ export async function timetabledTrains(timetable, stopId, from, to) {
     call.onward = await timetable.onwardStops(call);
   }
   return groups(calls, (call) => call.scheduledTime).flatMap(([, same]) => intoTrains(same));
+}
+
+/** A station's Scheduled rows, from `lookBack` seconds ago. */
+export async function scheduledTrains(request, lookBack = SCHEDULED_GRACE_SECONDS) {
+  const { timetable, stop, now, until } = request;
+  return (await timetabledTrains(timetable, stop.id, now - lookBack, until)).map(asScheduled);
 }

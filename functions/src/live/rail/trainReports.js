@@ -23,7 +23,7 @@ const newest = (reports) => greatest(reports.filter(Boolean), (report) => report
  * What Darwin says of one train, as a cache entry whose value has its `calls`. A `train` is
  * `{ rid, uid?, mode, departures: [{ station, booked }] }`.
  */
-export function createTrainReports({ darwin, cache, stationReports, feeds, clock }) {
+export function createTrainReports({ darwin, stationReports, feeds, clock }) {
   /** A board asked for at a train's booked time lists it, with its later calls, even after it has left. */
   async function findOnBoards(train, options) {
     const isKnownThere = ({ station }) => sightingOn(stationReports.held(station).value, train);
@@ -91,10 +91,10 @@ export function createTrainReports({ darwin, cache, stationReports, feeds, clock
   }
 
   return async function read(train) {
-    const entry = await cache.read({
+    const entry = await darwin.cached({
       key: `train-${encodeURIComponent(train.rid)}-${train.departures[0].station.id}`,
       seconds: TRAIN_SECONDS,
-      isHeldBack: darwin.isHeldBack({ isMinor: true }),
+      isMinor: true,
       refresh: (context) => refresh(train, context),
     });
     if (isFresh(entry.value, clock.now())) return entry;
