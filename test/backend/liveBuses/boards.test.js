@@ -48,6 +48,16 @@ describe('a tracked bus', () => {
     );
   });
 
+  test('a bus too little late to be called so also stays 5 minutes when its signal goes', async (t) => {
+    const town = await startBuses(t, [EASTBOUND]);
+    await town.drive({ '09:03:30': 0.5 });
+    assertBetween((await town.row('D')).expectedTime, '09:12:01', '09:12:59');
+    await town.report('09:17');
+    assert.equal((await town.row('D')).note, 'no_signal');
+    await town.report('09:18');
+    assert.deepEqual(await town.rows('D'), []);
+  });
+
   test('a bus standing at the stop has not passed it', async (t) => {
     const town = await startBuses(t, [EASTBOUND]);
     await town.drive({ '09:03': 0.75, '09:04': 1, '09:09': 1.01 });

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { createMemoryStore } from '../../../dev/memoryStore.js';
 import { createHistory } from '../../../functions/src/live/bus/prediction/history.js';
-import { estimate, momentOf, observe } from '../../../functions/src/live/bus/prediction/hops.js';
+import { estimate, momentOf, observe } from '../../../functions/src/live/bus/prediction/tally.js';
 import { DAY, HOUR, toIso } from '../../../functions/src/time/london.js';
 import { EASTBOUND, bus, instant, startBuses } from '../../support/buses.js';
 import { STOPS } from '../../support/gtfs.js';

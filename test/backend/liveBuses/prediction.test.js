@@ -56,20 +56,35 @@ test('with nothing learned, the time quoted is a little before the timetable wou
   assertBetween((await town.row('D')).expectedTime, '09:11', '09:11:45');
 });
 
-test('where buses run like clockwork, the margin narrows', async (t) => {
-  const departures = Array.from({ length: 21 }, (_, index) => after('09:00', 20 * index));
+/**
+ * Drives a bus every 15 minutes, each ahead of time at D by `minutesEarly(index)`, and gives the
+ * seconds by which each was quoted there before its timetabled time, 10 minutes ahead.
+ */
+async function secondsQuotedEarly(t, minutesEarly) {
+  const departures = Array.from({ length: 16 }, (_, index) => after('10:00', 15 * index));
   const town = await startBuses(
     t,
     departures.map((leaves) => tripAt(leaves, '7')),
   );
-  const margins = [];
-  for (const leaves of departures) {
+  const seconds = [];
+  for (const [index, leaves] of departures.entries()) {
     await town.report(after(leaves, 2), bus(0.5, { leaves }));
     const row = (await town.rows('D')).find(({ isRealtime }) => isRealtime);
-    margins.push(instant(row.scheduledTime) - instant(row.expectedTime));
-    await town.report(after(leaves, 13), bus(3.25, { leaves }));
+    seconds.push(instant(row.scheduledTime) - instant(row.expectedTime));
+    await town.report(after(leaves, 13 - minutesEarly(index)), bus(3.25, { leaves }));
   }
-  assertWithin(margins.at(-1), 10, 0.75 * margins[0]);
+  return seconds;
+}
+
+test('where buses run like clockwork, they are soon quoted all but on time', async (t) => {
+  const seconds = await secondsQuotedEarly(t, () => 0);
+  assertWithin(seconds[0], 40, 60);
+  assertWithin(seconds.at(-1), 0, 10);
+});
+
+test('where some buses come early, the margin widens', async (t) => {
+  const seconds = await secondsQuotedEarly(t, (index) => (index % 2 ? -2 : 2));
+  assertWithin(seconds.at(-1) - seconds[0], 5, 30);
 });
 
 test('traffic met by buses of another line slows the prediction', async (t) => {

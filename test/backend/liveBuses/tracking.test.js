@@ -198,8 +198,23 @@ describe('a bus that leaves its journey', () => {
 
   test('a bus first seen on its way to the depot leaves no row', async (t) => {
     const town = await startBuses(t, [EASTBOUND]);
-    await town.drive({ '09:25': 2.75, '09:26': 2.25, '09:27': 1.75 });
-    for (const stop of 'ABCD') assert.deepEqual(await town.rows(stop), []);
+    await town.drive({ '09:25': 2.75 });
+    for (const place of [{ '09:26': 2.25 }, { '09:27': 1.75 }]) {
+      await town.drive(place);
+      for (const stop of 'ABCD') assert.deepEqual(await town.rows(stop), []);
+    }
+  });
+
+  test('a vehicle says where it drove from, unless it was first seen or has left its route', async (t) => {
+    const town = await startBuses(t, [EASTBOUND]);
+    await town.drive({ '09:01': 0.25 });
+    const { tripId } = await town.row('D');
+    const { along, timestamp, previous } = (await town.follow(tripId)).vehicle;
+    assert.equal(previous, undefined);
+    await town.drive({ '09:02': 0.5 });
+    assert.deepEqual((await town.follow(tripId)).vehicle.previous, { along, timestamp });
+    await town.drive({ '09:04': [0.6, -0.9] });
+    assert.equal((await town.follow(tripId)).vehicle.previous, undefined);
   });
 
   test('a bus parked on its route stops counting down in the end', async (t) => {

@@ -1,5 +1,6 @@
 import { withLease } from '../../store/lease.js';
 import { MINUTE } from '../../time/london.js';
+import { BUS_FEEDS } from './feedNames.js';
 import { POLL_SECONDS } from './limits.js';
 import { openSchedule } from './matching/schedule.js';
 import { createFeedReader } from './polling/feedReader.js';
@@ -11,7 +12,6 @@ import {
   readHead,
   saveJourneys,
 } from './polling/savedFleet.js';
-import { BUS_FEEDS } from './published/feedState.js';
 import { publishShards } from './published/publisher.js';
 import { STATUS_PATH } from './published/shards.js';
 

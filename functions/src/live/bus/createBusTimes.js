@@ -1,7 +1,8 @@
+import { feedStateAt } from './coverage.js';
+import { BUS_FEEDS, POSITION_FEEDS } from './feedNames.js';
 import { MARKER_SECONDS } from './limits.js';
 import { lookBackAt, toDepartures } from './overlay/departures.js';
 import { markTrip, vehicleOf } from './overlay/trip.js';
-import { BUS_FEEDS, POSITION_FEEDS, feedStateAt } from './published/feedState.js';
 import { tidyPlate } from './published/plates.js';
 import { createLiveReader } from './published/reader.js';
 import { PLATES_SHARD, shardAt } from './published/shards.js';

@@ -8,3 +8,5 @@ export const MARKER_SECONDS = 5 * MINUTE;
 // How long a row outlasts its time when its bus went silent, and when it never reported.
 export const SIGNAL_LOST_SECONDS = 5 * MINUTE;
 export const NO_SIGNAL_SECONDS = 3 * MINUTE;
+// An old report is not live, but it still tells which stops are passed and how late the bus was.
+export const OLDEST_REPORT_SECONDS = 15 * MINUTE;

@@ -1,11 +1,12 @@
 import { metresBetween } from '../../../geo/distance.js';
 import { HOUR } from '../../../time/london.js';
+import { firstStopOf, pointOf } from './patternStops.js';
 
 const SAME_TERMINUS_METRES = 500;
 
 /** Gives the match for the journey that the same vehicle works after a run, if one follows on. */
 export function createBlocks(network) {
-  const { trips, patterns, calls, stops, routes } = network;
+  const { trips, patterns, routes } = network;
   // Each block's trips as a linked list, which takes four bytes a trip.
   const latest = new Map();
   const earlier = new Int32Array(trips.count);
@@ -18,8 +19,7 @@ export function createBlocks(network) {
   // Block numbers are operators' own, and are reused from one depot to the next.
   function followsOn(run, trip) {
     const pattern = trips.pattern[trip];
-    const stop = calls.stop[patterns.firstCall[pattern]];
-    const origin = { lat: stops.lat[stop], lon: stops.lon[stop] };
+    const origin = pointOf(network, firstStopOf(network, pattern));
     return (
       routes[patterns.route[pattern]].operatorCode === run.route.operatorCode &&
       metresBetween(run.path.destination, origin) <= SAME_TERMINUS_METRES

@@ -1,4 +1,5 @@
-import { areaOf } from '../published/feedState.js';
+import { areaOf } from '../coverage.js';
+import { firstStopOf, lastStopOf } from './patternStops.js';
 
 // London's buses all report under TfL's code, whichever company runs them.
 const LONDON = { operator: 'TFLO', area: '490' };
@@ -9,7 +10,8 @@ export const isRunBy = (route, operator) =>
   operator === route.operatorCode || operator === LONDON.operator;
 
 /** Gives the patterns of the line that a report or a cancellation names. */
-export function createLineIndex({ routes, patterns, calls, stops }) {
+export function createLineIndex(network) {
+  const { routes, patterns, stops } = network;
   const byName = new Map();
   const byFeedId = new Map();
   const add = (index, key, pattern) => index.get(key)?.push(pattern) ?? index.set(key, [pattern]);
@@ -21,8 +23,8 @@ export function createLineIndex({ routes, patterns, calls, stops }) {
     add(byName, `${route.operatorCode} ${line}`, pattern);
     for (const feedId of route.feedIds ?? []) add(byFeedId, feedId, pattern);
 
-    const ends = [patterns.firstCall[pattern], patterns.firstCall[pattern + 1] - 1];
-    const inLondon = ends.some((call) => areaOf(stops.id[calls.stop[call]]) === LONDON.area);
+    const ends = [firstStopOf(network, pattern), lastStopOf(network, pattern)];
+    const inLondon = ends.some((stop) => areaOf(stops.id[stop]) === LONDON.area);
     if (inLondon && route.operatorCode !== LONDON.operator) {
       add(byName, `${LONDON.operator} ${line}`, pattern);
     }

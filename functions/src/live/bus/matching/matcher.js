@@ -1,24 +1,21 @@
 // Finds the trip that a report names. A match is `{ trip, day }`.
-import { least } from 'd3-array';
+import { greatest, least, range } from 'd3-array';
+import { indexAtOrBefore } from '../../../numbers.js';
 import { HOUR, MINUTE, londonDay, serviceDayStart } from '../../../time/london.js';
-import { indexAtOrBefore } from '../tracking/places.js';
 import { createLineIndex } from './lines.js';
+import { columnOf, firstStopOf, lastStopOf } from './patternStops.js';
 
 // Wide enough for a start time given in the wrong zone.
-const START_TOLERANCE = 2 * HOUR;
+const START_TOLERANCE_SECONDS = 2 * HOUR;
 
 export function createMatcher(network, feedTrips) {
-  const { trips, patterns, calls, stops } = network;
+  const { trips, patterns, stops } = network;
   const patternsOf = createLineIndex(network);
-  const stopIdAt = (call) => stops.id[calls.stop[call]];
-  const startsAt = (pattern, stopId) => stopIdAt(patterns.firstCall[pattern]) === stopId;
-  const endsAt = (pattern, stopId) => stopIdAt(patterns.firstCall[pattern + 1] - 1) === stopId;
+  const startsAt = (pattern, stopId) => stops.id[firstStopOf(network, pattern)] === stopId;
+  const endsAt = (pattern, stopId) => stops.id[lastStopOf(network, pattern)] === stopId;
 
   function goesVia(pattern, { originId, viaIds = [] }) {
-    const called = calls.stop.subarray(
-      patterns.firstCall[pattern],
-      patterns.firstCall[pattern + 1],
-    );
+    const called = columnOf(network, 'stop', pattern);
     const onward = viaIds[0] === originId ? viaIds.slice(1) : viaIds;
     let seq = originId ? 0 : -1;
     for (const stopId of onward) {
@@ -29,13 +26,11 @@ export function createMatcher(network, feedTrips) {
   }
 
   /** The service days that can have a trip leaving at this instant. */
-  function daysAround(instant) {
-    const days = [];
-    const last = londonDay(instant + START_TOLERANCE);
-    for (let day = londonDay(instant - network.latestTime - HOUR); day <= last; day++)
-      days.push(day);
-    return days;
-  }
+  const daysAround = (instant) =>
+    range(
+      londonDay(instant - network.latestTime - HOUR),
+      londonDay(instant + START_TOLERANCE_SECONDS) + 1,
+    );
 
   const lastTripBy = (pattern, start) =>
     indexAtOrBefore(
@@ -75,7 +70,7 @@ export function createMatcher(network, feedTrips) {
       if (!best) return undefined;
       // One id serves every departure of a trip that runs at intervals.
       const isCertain = originTime
-        ? gap(best) <= START_TOLERANCE
+        ? gap(best) <= START_TOLERANCE_SECONDS
         : options.every((option) => option === best || option.day !== best.day);
       return isCertain ? best : undefined;
     },
@@ -84,13 +79,14 @@ export function createMatcher(network, feedTrips) {
     byDeparture(named) {
       const { originTime, originId, destinationId, viaIds } = named;
       if (!originTime) return undefined;
+      // The first stop outweighs the last, and the last outweighs those between.
       const agreement = ({ pattern }) =>
         4 * startsAt(pattern, originId) +
         2 * endsAt(pattern, destinationId) +
         goesVia(pattern, named);
 
       const options = leavingAt(patternsOf(named), originTime);
-      const best = least(options, (option) => -agreement(option));
+      const best = greatest(options, agreement);
       if (!best || startsAt(best.pattern, originId)) return best;
       const namesStops = originId || destinationId || viaIds?.length > 0;
       if (namesStops && agreement(best) === 0) return undefined;

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { TIMING_POINT } from '../../../timetable/callFlags.js';
-import { areaOf } from '../published/feedState.js';
+import { areaOf } from '../coverage.js';
 import { shardAt } from '../published/shards.js';
 import { dwellsAt, hidesWaitBefore } from './layovers.js';
 

@@ -1,3 +1,4 @@
+import { clamp, indexAtOrBefore } from '../../../numbers.js';
 import { serviceDayStart } from '../../../time/london.js';
 import { createPaths } from './paths.js';
 
@@ -33,3 +34,13 @@ export function createRuns(network, shapes) {
 }
 
 export const isListed = (run) => run.day !== undefined;
+
+export const departureAt = (run, seq) => run.originTime + run.departures[seq];
+
+/** When the timetable has the run at this distance along its path. */
+export function scheduledAt({ path: { stopAlong }, originTime, arrivals, departures }, along) {
+  const call = Math.min(indexAtOrBefore(stopAlong, along), stopAlong.length - 2);
+  const length = stopAlong[call + 1] - stopAlong[call];
+  const share = length > 0 ? clamp((along - stopAlong[call]) / length, 0, 1) : 0;
+  return originTime + departures[call] + share * (arrivals[call + 1] - departures[call]);
+}

@@ -34,7 +34,7 @@ function markTracked(row, sighting, expected, now) {
   } else if (isLate) {
     row.note = 'signal_lost';
   } else {
-    row.keepUntil = row.scheduledTime + NO_SIGNAL_SECONDS;
+    if (expected <= row.scheduledTime) row.keepUntil = row.scheduledTime + NO_SIGNAL_SECONDS;
     if (now > row.scheduledTime) row.note = 'no_signal';
   }
 }

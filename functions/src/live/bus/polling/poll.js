@@ -1,12 +1,11 @@
+import { noteCoverage } from '../coverage.js';
+import { POSITION_FEEDS } from '../feedNames.js';
 import { updateForecasts } from '../prediction/forecasts.js';
 import { createHistory } from '../prediction/history.js';
-import { POSITION_FEEDS, areaOf } from '../published/feedState.js';
 import { notePlates } from '../published/plates.js';
 import { applyCancellations } from '../tracking/cancellations.js';
 import { forgetOldJourneys } from '../tracking/journeys.js';
 import { applyReports, usableReports } from '../tracking/reports.js';
-
-const AREA_CODE = /^\d{3}$/;
 
 /** What the poller holds in memory. */
 export const newFleet = () => ({
@@ -18,30 +17,13 @@ export const newFleet = () => ({
 
 export const newStatus = () => ({ feeds: {}, areas: {}, shards: {} });
 
-function noteCoverage(areas, { schedule, journeys }, positions) {
-  for (const { producedAt, reports } of positions) {
-    const seen = new Set();
-    for (const report of reports) {
-      seen.add(areaOf(report.originId) ?? schedule?.areaAt(report));
-      seen.add(areaOf(report.destinationId));
-    }
-    for (const area of seen) if (AREA_CODE.test(area)) areas[area] = producedAt;
-  }
-  for (const { run, forecast } of journeys.values()) {
-    if (!forecast) continue;
-    for (const area of run.path.areas) {
-      if (!(areas[area] >= forecast.fixedAt)) areas[area] = forecast.fixedAt;
-    }
-  }
-}
-
 /** Works one reading of the feeds into the fleet, and into the status that boards go by. */
 export function applyPoll(fleet, status, { positions, cancellations }, now) {
-  const deliveries = positions.map((delivery) => usableReports(delivery, now));
-  notePlates(fleet.plates, deliveries.flat(), now);
+  const reportsByFeed = positions.map((delivery) => usableReports(delivery, now));
+  notePlates(fleet.plates, reportsByFeed.flat(), now);
 
   if (fleet.schedule) {
-    const counts = applyReports(fleet, deliveries, now);
+    const counts = applyReports(fleet, reportsByFeed, now);
     if (cancellations) applyCancellations(fleet, cancellations, now);
     updateForecasts(fleet, now);
     forgetOldJourneys(fleet.journeys, now);

@@ -1,17 +1,16 @@
 // A forecast is what riders are told of a journey. Its `times` has a time for every call: when the
-// bus left it (0 if unseen) for the first `passed`, and when it is expected to for the rest.
+// bus left it (0 if unseen) for the first `passed`, and when it is expected to for the rest. Only
+// the first `liveCalls` count as live: none if the bus has left its route, fewer if it turns short.
 import { MINUTE } from '../../../time/london.js';
-import { isListed } from '../matching/runs.js';
-import { journeyFor } from '../tracking/journeys.js';
-import { chooseLead, isOnRoute } from '../tracking/lead.js';
-import { scheduledAt } from '../tracking/plausibility.js';
-import { isProven, newTrack } from '../tracking/track.js';
-import { predictTimes } from './predict.js';
+import { isListed, scheduledAt } from '../matching/runs.js';
+import { chooseLead } from '../tracking/lead.js';
+import { isOnRoute, isPlaced, isProven } from '../tracking/track.js';
+import { passDelayOn } from './knockOn.js';
+import { predict } from './predict.js';
 import { steady } from './steady.js';
 
 // Longer than any jam: the bus is parked or broken down, with its ticket machine still on.
 const PARKED_SECONDS = 40 * MINUTE;
-const TURN_ROUND_SECONDS = MINUTE;
 
 const isParked = (track, run) =>
   track.fixedAt - Math.max(track.movedAt, scheduledAt(run, track.along)) > PARKED_SECONDS;
@@ -32,13 +31,16 @@ function forecastFrom(track, journey, history) {
   const isSameBus = before && !before.isKnockOn && before.vehicle === track.vehicle;
   let times = before?.times;
   if (!isSameBus || (before.fixedAt !== track.fixedAt && !isParked(track, run))) {
-    times = predictTimes(history, run, track);
+    const prediction = predict(history, run, track);
+    times = prediction.times;
+    track.trial ??= prediction.trial;
     if (isSameBus && before.liveCalls > 0) steady(times, before, track);
   }
   return {
     vehicle: track.vehicle,
     position: track.leftForAnother ? undefined : track.position,
     along: isOnRoute(track) ? track.along : undefined,
+    droveFrom: isOnRoute(track) ? track.droveFrom : undefined,
     fixedAt: track.fixedAt,
     passed,
     liveCalls: liveCallsOf(track, run, passed),
@@ -47,38 +49,12 @@ function forecastFrom(track, journey, history) {
   };
 }
 
-const isPlaced = (track) => track?.along !== undefined;
-
-/** A bus that will reach its terminus late makes its next journey late, before that one reports. */
-function passDelayOn(fleet, journey) {
-  const { run, forecast } = journey;
-  if (journey.next === undefined) journey.next = fleet.schedule.nextInBlock(run);
-  if (!journey.next) return;
-
-  const next = journeyFor(fleet, journey.next);
-  if (next.tracks.some(isPlaced) || next.forecast?.fixedAt === forecast.fixedAt) return;
-  const readyAt = forecast.times.at(-1) + TURN_ROUND_SECONDS;
-  if (!next.forecast && readyAt < next.run.originTime + 2 * MINUTE) return;
-
-  const waiting = { ...newTrack(), along: 0, fixedAt: readyAt, movedAt: readyAt };
-  const times = predictTimes(fleet.history, next.run, waiting);
-  if (next.forecast) steady(times, next.forecast, { leftAt: [], fixedAt: forecast.fixedAt });
-  next.forecast = {
-    ...forecast,
-    along: undefined,
-    passed: 0,
-    liveCalls: times.length,
-    times,
-    isKnockOn: true,
-  };
-}
-
 export function updateForecasts(fleet, now) {
   const running = [];
   for (const journey of fleet.journeys.values()) {
     if (!isListed(journey.run)) continue;
     const lead = chooseLead(journey, now);
-    if (!isPlaced(lead)) {
+    if (!lead || !isPlaced(lead)) {
       if (!journey.forecast?.isKnockOn) journey.forecast = undefined;
       continue;
     }

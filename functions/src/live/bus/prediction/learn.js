@@ -1,10 +1,11 @@
 // Hops are timed from reaching one stop to reaching the next, so each includes one stop's dwell.
+import { indexAtOrBefore } from '../../../numbers.js';
 import { MINUTE } from '../../../time/london.js';
 import { dwellsAt } from '../matching/layovers.js';
-import { indexAtOrBefore } from '../tracking/places.js';
-import { discountIncident, estimate, momentOf, observe } from './hops.js';
-import { judgeTrial } from './margin.js';
+import { departureAt } from '../matching/runs.js';
 import { planOf } from './plan.js';
+import { judgeTrial } from './quoting.js';
+import { capUnlessRepeated, estimate, momentOf, observe } from './tally.js';
 
 // Across a longer silence there is no telling which hop took the time.
 const LONGEST_GAP_SECONDS = 5 * MINUTE;
@@ -20,17 +21,18 @@ export const paceOf = ({ pace }) =>
 
 function learnHop(history, run, track, seq, from, to) {
   const moment = momentOf(to);
-  const { hops, operator } = history.roadOf(run);
+  const { hops, operatorPace } = history.roadOf(run);
   const planned = planOf(run).seconds[seq];
-  const expected = estimate(hops[seq], planned * estimate(operator, 1, moment), moment);
+  const expected = estimate(hops[seq], planned * estimate(operatorPace, 1, moment), moment);
 
-  let seconds = discountIncident(hops[seq], to - from, expected);
+  // One slow bus is an incident, such as a change of driver, and is discounted. Two are traffic.
+  let seconds = capUnlessRepeated(hops[seq], to - from, 1.5 * expected + 15);
   // An early bus that is slow is as likely to be killing time as to be in traffic.
   const isEarly = from + expected < run.originTime + run.arrivals[seq] - MINUTE / 2;
   if (isEarly && seconds > expected) seconds = (seconds + expected) / 2;
 
   observe(hops[seq], seconds / paceOf(track), moment);
-  observe(operator, seconds / planned, moment, Math.min(1, planned / OPERATOR_SAMPLE_SECONDS));
+  observe(operatorPace, seconds / planned, moment, Math.min(1, planned / OPERATOR_SAMPLE_SECONDS));
   history.noteChange(run, seq);
 
   const kept = Math.exp(-expected / PACE_MEMORY_SECONDS);
@@ -42,7 +44,7 @@ function learnHop(history, run, track, seq, from, to) {
 function startOfHop(run, { leftAt, reached }, seq) {
   if (seq === 1) return leftAt[0];
   if (reached?.seq !== seq - 1) return undefined;
-  const due = run.originTime + run.departures[seq - 1];
+  const due = departureAt(run, seq - 1);
   return dwellsAt(run, seq - 1) ? Math.max(reached.at, due) : reached.at;
 }
 
@@ -58,7 +60,8 @@ export function learnFromDrive(history, run, track, from) {
     const isTimed = Math.min(share, 1 - share) * seconds <= LONGEST_GAP_SECONDS / 2;
     const start = startOfHop(run, track, seq);
     if (isTimed && start && at >= start) learnHop(history, run, track, seq, start, at);
-    if (isTimed && seq === track.trial?.seq) judgeTrial(history.roadOf(run), track.trial, at);
+    if (isTimed && seq === track.trial?.seq)
+      judgeTrial(history.roadOf(run).errors, track.trial, at);
     if (seq >= track.trial?.seq) track.trial = undefined;
     track.reached = isTimed ? { seq, at } : undefined;
   }

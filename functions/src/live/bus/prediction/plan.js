@@ -1,6 +1,8 @@
 // What the timetable alone says of a run: how long each hop takes, and where an early bus waits.
+import { clamp } from '../../../numbers.js';
 import { MINUTE } from '../../../time/london.js';
 import { dwellsAt, hidesWaitBefore } from '../matching/layovers.js';
+import { departureAt } from '../matching/runs.js';
 
 // These only share a stretch's time among its hops: a stop costs as much as 120 m of road.
 const STOP_METRES = 120;
@@ -8,8 +10,6 @@ const STRETCH_HOPS = 2;
 const ROUNDING_SECONDS = 45;
 // The share of its earliness that a bus waits off at a call.
 const WAITS = { layover: 1, timingPoint: 0.7, likelyTimingPoint: 0.5 };
-
-export const clamp = (value, lowest, highest) => Math.min(highest, Math.max(lowest, value));
 
 /** Timetables round to the minute, so a hop's time is evened out with its neighbours'. */
 function hopTimes({ path: { stopAlong }, arrivals, departures }) {
@@ -35,7 +35,7 @@ function waits(run) {
   // Marks on every call, or on the two ends alone, tell nothing.
   const between = timingPoints.slice(1, -1);
   const isMarked = between.includes(true) && between.includes(false);
-  const hasSeconds = (seq) => (run.originTime + run.departures[seq]) % MINUTE > 0;
+  const hasSeconds = (seq) => departureAt(run, seq) % MINUTE > 0;
 
   return timingPoints.map((isTimingPoint, seq) => {
     if (seq === 0 || dwellsAt(run, seq) || hidesWaitBefore(run, stopAlong, seq))

@@ -1,47 +1,59 @@
-import { estimate, momentOf } from './hops.js';
+import { clamp } from '../../../numbers.js';
+import { departureAt, scheduledAt } from '../matching/runs.js';
 import { paceOf } from './learn.js';
-import { TRIAL_SECONDS, marginsOf } from './margin.js';
-import { clamp, planOf } from './plan.js';
+import { planOf } from './plan.js';
+import { TRIAL_SECONDS, quotingRules } from './quoting.js';
+import { estimate, momentOf } from './tally.js';
 
 // A driver who is some minutes late gains this share of the running time, and one early loses it.
 const HURRY = 0.08;
 const HURRY_SECONDS = 200;
 
+/** The share of the hop into a call that the bus has still to drive. */
+function shareLeft({ reachAlong }, seq, along) {
+  const metres = reachAlong[seq] - along;
+  return seq > 0 && metres > 0 ? Math.min(1, metres / (reachAlong[seq] - reachAlong[seq - 1])) : 0;
+}
+
 /**
- * A time for every call of a run: when the bus left it, or when to be there for it.
- * Puts one of them on trial, unless the track has a trial open.
+ * Gives `times`, one for every call of a run: when the bus left it, or when to be there for it. If
+ * one of them is far enough ahead to be worth checking, it is also given as a `trial`.
  */
-export function predictTimes(history, run, track) {
-  const { reachAlong } = run.path;
+export function predict(history, run, track) {
   const { seconds, waits } = planOf(run);
-  const road = history.roadOf(run);
-  const { hops, operator } = road;
+  const { hops, operatorPace, errors } = history.roadOf(run);
   const moment = momentOf(track.fixedAt);
-  const operatorPace = estimate(operator, 1, moment);
-  const marginAt = marginsOf(road, moment);
+  const usualPace = estimate(operatorPace, 1, moment);
+  const { marginAt, leanTowards } = quotingRules(errors, moment);
   const pace = paceOf(track);
 
   const times = track.leftAt.slice();
+  let trial;
   let likeliest = track.fixedAt;
+  let carriedDelay = track.fixedAt - scheduledAt(run, track.along);
   // The margin grows from the last moment that is certain: this report, or a wait for the clock.
-  let certainAt = likeliest;
+  let certainAt = track.fixedAt;
+
   for (let seq = times.length; seq < hops.length; seq++) {
-    const due = run.originTime + run.departures[seq];
-    const remaining = reachAlong[seq] - track.along;
-    if (seq > 0 && remaining > 0) {
-      const share = Math.min(1, remaining / (reachAlong[seq] - reachAlong[seq - 1]));
-      const running = share * pace * estimate(hops[seq], seconds[seq] * operatorPace, moment);
+    const due = departureAt(run, seq);
+    const share = shareLeft(run.path, seq, track.along);
+    if (share > 0) {
+      const running = share * pace * estimate(hops[seq], seconds[seq] * usualPace, moment);
       const delay = likeliest + running - due;
       likeliest += running * (1 - HURRY * clamp(delay / HURRY_SECONDS, -1, 1));
     }
-    if (likeliest < due) {
-      likeliest += waits[seq] * (due - likeliest);
-      if (waits[seq] === 1) certainAt = likeliest;
+    if (likeliest < due && waits[seq] === 1) {
+      certainAt = due;
+      carriedDelay = 0;
     }
-    const ahead = likeliest - certainAt;
-    if (!track.trial && ahead >= TRIAL_SECONDS && track.leftAt.length > 0)
-      track.trial = { seq, likeliest, ahead };
-    times.push(Math.max(times[seq - 1] ?? 0, Math.round(likeliest - marginAt(ahead))));
+    likeliest += waits[seq] * Math.max(0, due - likeliest);
+
+    const ahead = Math.max(0, likeliest - certainAt);
+    const quoted = likeliest - marginAt(ahead);
+    const carried = due + carriedDelay;
+    if (ahead >= TRIAL_SECONDS) trial ??= { seq, likeliest, quoted, carried, ahead };
+    times.push(Math.max(times.at(-1) ?? 0, Math.round(leanTowards(quoted, carried))));
   }
-  return times;
+  // When a bus will leave its first stop says nothing of how well the road is predicted.
+  return { times, trial: track.leftAt.length > 0 ? trial : undefined };
 }

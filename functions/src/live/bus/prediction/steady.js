@@ -1,5 +1,6 @@
-import { clamp } from './plan.js';
+import { clamp } from '../../../numbers.js';
 
+// In seconds: 5 for a bus that is here, rising to 20 for one a quarter of an hour off.
 const playAt = (ahead) => Math.min(20, 5 + 0.015 * ahead);
 
 /**

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { encodePack, writeParts } from '../../../store/packs.js';
 import { MINUTE } from '../../../time/london.js';
 import { isListed } from '../matching/runs.js';
+import { endOf } from '../tracking/journeys.js';
 import { PLATES_SHARD, shardPath } from './shards.js';
 import { packSnapshot } from './snapshot.js';
 
@@ -10,9 +11,10 @@ import { packSnapshot } from './snapshot.js';
 const SHOW_AFTER_END_SECONDS = 20 * MINUTE;
 const PARALLEL_WRITES = 8;
 
-function isWorthShowing({ run, forecast, cancellation }, now) {
+function isWorthShowing(journey, now) {
+  const { run, forecast, cancellation } = journey;
   if (!isListed(run) || !(forecast || cancellation)) return false;
-  return now <= Math.max(run.endTime, forecast?.times.at(-1) ?? 0) + SHOW_AFTER_END_SECONDS;
+  return now <= endOf(journey) + SHOW_AFTER_END_SECONDS;
 }
 
 function packShards({ journeys, plates }, now) {

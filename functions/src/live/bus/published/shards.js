@@ -12,5 +12,6 @@ export function shardAt({ lat, lon }) {
 }
 
 export const PLATES_SHARD = 'plates';
+export const SHARD_COUNT = TILE.rows * TILE.columns + 1;
 export const STATUS_PATH = 'busLive/status';
 export const shardPath = (shard) => `busLive/shard-${shard}`;

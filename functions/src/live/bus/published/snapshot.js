@@ -1,12 +1,12 @@
 // The packed form of one shard's journeys: what the poller writes and boards read.
-import { SIGNAL_LOST_SECONDS } from '../limits.js';
+import { summariseLines } from './lineSummaries.js';
 
-const COLUMNS = ['fixedAt', 'passed', 'liveCalls', 'seenAt', 'lat', 'lon', 'bearing', 'along'];
 const MICRODEGREES = 1e6;
 const NONE = -1;
 // Times are 16-bit seconds from the last fix, so a call over nine hours away has none.
 const NO_TIME = -(2 ** 15);
 
+/** Columns hold whole numbers, so what is unknown becomes 0, or NONE where 0 has a meaning. */
 function toRow({ forecast }) {
   const position = forecast?.position;
   return {
@@ -18,33 +18,12 @@ function toRow({ forecast }) {
     lon: Math.round(position?.lon * MICRODEGREES),
     bearing: Math.round(position?.heading ?? NONE) % 360,
     along: Math.round(forecast?.along ?? NONE),
+    previousAt: forecast?.droveFrom?.at,
+    previousAlong: Math.round(forecast?.droveFrom?.along),
   };
 }
 
-/** How long after its timetabled time a row of this journey can still be on a board. */
-function overstayOf({ run, forecast }, now) {
-  let longest = 0;
-  for (let seq = forecast.passed; seq < forecast.times.length; seq++) {
-    const keepUntil = forecast.times[seq] + SIGNAL_LOST_SECONDS;
-    const scheduled = run.originTime + run.departures[seq];
-    if (keepUntil >= now) longest = Math.max(longest, keepUntil - scheduled);
-  }
-  return longest;
-}
-
-function summariseLines(journeys, now) {
-  const lines = new Map();
-  for (const journey of journeys) {
-    const { id } = journey.run.route;
-    if (!lines.has(id)) lines.set(id, { lastStart: 0, overstay: 0, trackedAt: 0 });
-    const line = lines.get(id);
-    line.lastStart = Math.max(line.lastStart, journey.run.originTime);
-    if (!journey.forecast) continue;
-    line.overstay = Math.max(line.overstay, overstayOf(journey, now));
-    line.trackedAt = Math.max(line.trackedAt, journey.forecast.fixedAt);
-  }
-  return [...lines];
-}
+const COLUMNS = Object.keys(toRow({}));
 
 // Steps from one time to the next compress to half the size of the times themselves.
 function packTimes(journeys) {
@@ -120,6 +99,9 @@ class Sighting {
       bearing: optional('bearing'),
       timestamp: read('seenAt'),
       along: optional('along'),
+      previous: read('previousAt')
+        ? { along: read('previousAlong'), timestamp: read('previousAt') }
+        : undefined,
     };
   }
 }

@@ -5,12 +5,13 @@ import { placesNear } from './places.js';
 import { canReach, hasMoved } from './plausibility.js';
 import { drivesBackwards, firstPlace, forwardMove, nextPlace } from './readings.js';
 import { STAND_METRES, isAtStand, isLayingOver, isOver } from './termini.js';
-import { driveTo, isProven, jumpTo, startAt } from './track.js';
+import { driveTo, isPlaced, isProven, jumpTo, startAt } from './track.js';
 
 // A stray report or two in quick succession is noise, not a diversion.
 const ASTRAY_AFTER_SECONDS = 45;
 const HEADING_SECONDS = 5 * MINUTE;
 
+/** Like `fitProven`, moves the track to the report if it can, and says whether it did. */
 function fitUnproven(track, run, report, previous) {
   const move = forwardMove(run, previous, report);
   if (move) {
@@ -22,9 +23,9 @@ function fitUnproven(track, run, report, previous) {
   if (drivesBackwards(track, run, report, previous)) {
     Object.assign(track, { along: undefined, leftAt: [] });
   }
-  const isNew = track.along === undefined;
-  const place = isNew ? firstPlace(run, report) : nextPlace(track, run, report);
-  if (place) (isNew ? startAt : driveTo)(track, run, report, place.along);
+  const place = isPlaced(track) ? nextPlace(track, run, report) : firstPlace(run, report);
+  if (place && isPlaced(track)) driveTo(track, run, report, place.along);
+  else if (place) startAt(track, run, report, place.along);
   else if (isLayingOver(track, run, report)) startAt(track, run, report, run.path.stopAlong[0]);
   return track.position === report;
 }
@@ -45,7 +46,7 @@ function fitProven(track, run, report, previous) {
 /** One report out of reach, or behind on the route, is a GPS fault. Anything else is a bus astray. */
 function noteMisfit(track, run, report, previous) {
   const isBelieved =
-    track.along === undefined ||
+    !isPlaced(track) ||
     (previous.at > track.fixedAt && canReach(previous, report)) ||
     (canReach(track.position, report) && placesNear(run.path, report).length === 0);
   if (!isBelieved || report.at - track.fixedAt < ASTRAY_AFTER_SECONDS) return;

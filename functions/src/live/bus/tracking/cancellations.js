@@ -1,12 +1,12 @@
 import { least } from 'd3-array';
+import { departureAt } from '../matching/runs.js';
 import { journeyFor } from './journeys.js';
 
 /** Where a journey calls at the stop twice, the call's time decides, or else its place in order. */
 function seqOf(run, { stopId, order, time }) {
   const visits = run.path.stopIds.flatMap((id, seq) => (id === stopId ? seq : []));
   if (!time && !order) return visits;
-  const gap = (seq) =>
-    Math.abs(time ? run.originTime + run.departures[seq] - time : seq + 1 - order);
+  const gap = (seq) => Math.abs(time ? departureAt(run, seq) - time : seq + 1 - order);
   return least(visits, gap) ?? [];
 }
 
@@ -26,7 +26,8 @@ function cancelledSeqs(run, { missed, stillRuns }) {
 export function applyCancellations(fleet, { standing, withdrawn }, now) {
   for (const journey of fleet.journeys.values()) {
     const { situation, validUntil } = journey.cancellation ?? {};
-    if (!(validUntil <= now) || withdrawn.has(situation)) journey.cancellation = undefined;
+    const hasRunOut = validUntil <= now;
+    if (!hasRunOut || withdrawn.has(situation)) journey.cancellation = undefined;
   }
 
   const found = new Map();

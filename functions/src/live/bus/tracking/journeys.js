@@ -3,6 +3,8 @@
 import { HOUR } from '../../../time/london.js';
 import { LATEST_SECONDS } from './plausibility.js';
 
+const FORGET_AFTER_SECONDS = HOUR / 2;
+
 export const newJourney = (id, run) => ({
   id,
   run,
@@ -24,12 +26,13 @@ export function journeyFor({ journeys, schedule }, match) {
 export const canBeRunning = (run, at) =>
   at >= run.originTime - HOUR && at <= run.endTime + LATEST_SECONDS;
 
-const FORGET_AFTER_SECONDS = HOUR / 2;
+export const endOf = ({ run, forecast }) => Math.max(run.endTime, forecast?.times.at(-1) ?? 0);
 
 /** A journey is kept for as long as a bus claims it, so that one bound for the depot stays done. */
 export function forgetOldJourneys(journeys, now) {
-  for (const { id, run, tracks, forecast, cancellation } of journeys.values()) {
-    let lastUse = Math.max(run.endTime, forecast?.times.at(-1) ?? 0);
+  for (const journey of journeys.values()) {
+    const { id, tracks, forecast, cancellation } = journey;
+    let lastUse = endOf(journey);
     for (const track of tracks) lastUse = Math.max(lastUse, track.latest.at);
     const isEmpty = tracks.length === 0 && !forecast && !cancellation;
     if (isEmpty || now > lastUse + FORGET_AFTER_SECONDS) journeys.delete(id);

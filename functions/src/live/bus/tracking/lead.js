@@ -1,12 +1,9 @@
 import { MINUTE } from '../../../time/london.js';
 import { LIVE_SECONDS } from '../limits.js';
 import { timingCost } from './plausibility.js';
-import { hasFinished, isProven } from './track.js';
+import { hasFinished, isOnRoute, isPlaced, isProven } from './track.js';
 
 const STANDING_SECONDS = 5 * MINUTE;
-
-export const isOnRoute = (track) =>
-  track.along !== undefined && !track.astray && !track.leftForAnother;
 
 /**
  * Puts first the vehicle that is really working a journey which several claim. One that has driven
@@ -17,11 +14,12 @@ export function chooseLead(journey, now) {
   if (tracks.length < 2) return tracks[0];
 
   const shown = tracks.find((track) => forecast && track.vehicle === forecast.vehicle);
+  // Each outweighs all those after it.
   const merits = (track) => [
     isProven(track),
     isProven(track) && hasFinished(track, run),
     isOnRoute(track) && now - track.fixedAt <= LIVE_SECONDS,
-    track.along !== undefined && !hasFinished(track, run),
+    isPlaced(track) && !hasFinished(track, run),
     now - track.movedAt <= STANDING_SECONDS,
     track === shown,
   ];

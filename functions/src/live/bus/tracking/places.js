@@ -1,13 +1,9 @@
-import { bisectRight } from 'd3-array';
 import { rulerAt } from '../../../geo/distance.js';
+import { clamp, indexAtOrBefore } from '../../../numbers.js';
 
 const CORRIDOR_METRES = 120;
 // A long straight piece stands for a road whose bends we do not know, so its corridor is wider.
 const CORRIDOR_PER_METRE = 0.28;
-
-/** The last index whose value is at most `value`, or else the first index. */
-export const indexAtOrBefore = (sorted, value, first = 0, end = sorted.length) =>
-  bisectRight(sorted, value, first + 1, end) - 1;
 
 /**
  * Each place where the path passes close to a report: one on a plain road, several where the route
@@ -32,12 +28,13 @@ export function placesNear(path, { lat, lon, heading }, from = 0, to = Infinity)
     const squared = runEast * runEast + runNorth * runNorth;
     if (squared === 0 && piece < lastPiece) continue;
 
-    const reach = squared && (east * runEast + north * runNorth) / squared;
-    const isNearest = reach <= 0 ? beyondPrevious : reach < 1 || piece === lastPiece;
-    beyondPrevious = reach >= 1;
+    // The report's foot on this piece's line: 0 at the piece's start and 1 at its end.
+    const foot = squared && (east * runEast + north * runNorth) / squared;
+    const isNearest = foot <= 0 ? beyondPrevious : foot < 1 || piece === lastPiece;
+    beyondPrevious = foot >= 1;
     if (!isNearest) continue;
 
-    const share = Math.min(1, Math.max(0, reach));
+    const share = clamp(foot, 0, 1);
     const length = pointAlong[piece + 1] - pointAlong[piece];
     const offset = Math.hypot(east - share * runEast, north - share * runNorth);
     const corridor = CORRIDOR_METRES + CORRIDOR_PER_METRE * length;

@@ -1,7 +1,7 @@
 // How believable a place on the route is. Costs only rank the readings of one report: lower wins.
 import { metresBetween } from '../../../geo/distance.js';
 import { HOUR, MINUTE } from '../../../time/london.js';
-import { indexAtOrBefore } from './places.js';
+import { scheduledAt } from '../matching/runs.js';
 
 // In metres a second. Buses and coaches are governed to 100 km/h.
 const TOP_SPEED = 28;
@@ -10,15 +10,9 @@ export const NOISE_METRES = 40;
 
 export const LATEST_SECONDS = 2 * HOUR;
 const EARLIEST_SECONDS = 20 * MINUTE;
+const LATENESS_PER_COST = 10 * MINUTE;
 
-/** When the timetable has the run at this distance along its path. */
-export function scheduledAt({ path: { stopAlong }, originTime, arrivals, departures }, along) {
-  const call = Math.min(indexAtOrBefore(stopAlong, along), stopAlong.length - 2);
-  const length = stopAlong[call + 1] - stopAlong[call];
-  const share = length > 0 ? Math.min(1, Math.max(0, (along - stopAlong[call]) / length)) : 0;
-  return originTime + departures[call] + share * (arrivals[call + 1] - departures[call]);
-}
-
+/** The furthest that a bus can seem to go, in metres. */
 export const reachIn = (seconds) => TOP_SPEED * seconds + NOISE_METRES;
 
 export const canReach = (from, to) => metresBetween(from, to) <= reachIn(to.at - from.at);
@@ -31,7 +25,7 @@ export const headsBackwards = (place) => place.agreement < -0.5;
 export function canMove(run, from, to, seconds) {
   if (to - from <= TOWN_SPEED * seconds + NOISE_METRES) return true;
   const gained = scheduledAt(run, to) - scheduledAt(run, from);
-  return to - from <= reachIn(seconds) && gained <= 3 * seconds + 240;
+  return to - from <= reachIn(seconds) && gained <= 3 * seconds + 4 * MINUTE;
 }
 
 /**
@@ -40,7 +34,7 @@ export function canMove(run, from, to, seconds) {
  */
 export function canBeAt(run, place, at) {
   const scheduled = scheduledAt(run, place.along);
-  const earliest = Math.min(EARLIEST_SECONDS, 180 + (scheduled - run.originTime) / 2);
+  const earliest = Math.min(EARLIEST_SECONDS, 3 * MINUTE + (scheduled - run.originTime) / 2);
   return at >= scheduled - earliest && at <= scheduled + LATEST_SECONDS;
 }
 
@@ -50,7 +44,7 @@ export const fitCost = (place) =>
 /** Buses run late far more often than early. */
 export function timingCost(run, place, at) {
   const delay = at - scheduledAt(run, place.along);
-  return delay > 0 ? delay / 600 : -delay / 200;
+  return delay > 0 ? delay / LATENESS_PER_COST : (-3 * delay) / LATENESS_PER_COST;
 }
 
 /** In doubt the bus has gone less far, since a stop wrongly marked as passed loses its row. */
@@ -58,6 +52,6 @@ export function moveCost(run, from, to, seconds) {
   const gained = Math.max(0, scheduledAt(run, to) - scheduledAt(run, from));
   const backwards = Math.max(0, from - to - NOISE_METRES) / NOISE_METRES;
   const tooFast = Math.max(0, gained - seconds) / (30 + seconds / 2);
-  const tooSlow = Math.max(0, seconds - gained - 120) / 240;
+  const tooSlow = Math.max(0, seconds - gained - 2 * MINUTE) / (4 * MINUTE);
   return backwards + tooFast + tooSlow + gained / 1000;
 }

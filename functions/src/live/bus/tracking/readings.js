@@ -1,17 +1,18 @@
 // The ways in which a report can be read as a place on the run.
 import { least } from 'd3-array';
 import { MINUTE } from '../../../time/london.js';
+import { scheduledAt } from '../matching/runs.js';
 import { placesNear } from './places.js';
 import {
   NOISE_METRES,
   canBeAt,
   canMove,
+  canReach,
   fitCost,
   hasMoved,
   headsBackwards,
   moveCost,
   reachIn,
-  scheduledAt,
   timingCost,
 } from './plausibility.js';
 import { LAYOVER_METRES } from './termini.js';
@@ -67,9 +68,18 @@ export function forwardMove(run, previous, report) {
   );
 }
 
-/** Two steps back along the route: the bus is bound for its first stop, or for the depot. */
+/**
+ * Whether the bus is bound for its first stop, or for the depot. That takes two steps back along the
+ * route, or one if it has never been seen to go forwards.
+ */
 export function drivesBackwards(track, run, report, previous) {
-  if (!(previous?.at > track.fixedAt) || !hasMoved(previous, report)) return false;
+  if (!previous || !hasMoved(previous, report)) return false;
   const places = placesNear(run.path, report);
-  return places.length > 0 && places.every(headsBackwards);
+  if (places.length === 0 || !places.every(headsBackwards)) return false;
+  if (previous.at > track.fixedAt) return true;
+  return (
+    track.along - track.firstAlong < NOISE_METRES &&
+    canReach(previous, report) &&
+    places.every((place) => place.along < track.along - SLIP_BACK_METRES)
+  );
 }

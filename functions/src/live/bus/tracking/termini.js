@@ -2,7 +2,7 @@
 import { metresBetween } from '../../../geo/distance.js';
 import { MINUTE } from '../../../time/london.js';
 import { hasMoved } from './plausibility.js';
-import { hasFinished, isProven } from './track.js';
+import { hasFinished, isPlaced, isProven } from './track.js';
 
 // Buses lay over this near their first stop, and further off while it is too early to leave.
 export const STAND_METRES = 200;
@@ -15,8 +15,8 @@ export function isAtStand(track, run, report, previous) {
   if (report.at < run.originTime) return true;
   const standing = previous && !hasMoved(previous, report);
   if (!standing || isProven(track)) return false;
-  const wasWaiting = track.along !== undefined && track.leftAt.length === 0;
-  const cameBack = !(track.along <= STAND_METRES);
+  const wasWaiting = isPlaced(track) && track.leftAt.length === 0;
+  const cameBack = !isPlaced(track) || track.along > STAND_METRES;
   return wasWaiting || (cameBack && report.at < run.originTime + LATEST_RETURN_TO_STAND_SECONDS);
 }
 

@@ -15,9 +15,11 @@ export const newTrack = (vehicle) => ({
   along: undefined,
   fixedAt: 0,
   movedAt: 0,
+  // Where it was first placed.
   firstAlong: 0,
   // When it left each call so far; 0 for a call that it left unseen.
   leftAt: [],
+  // It has left the route or turned round; it has named another journey since.
   astray: false,
   leftForAnother: false,
   // Where it drove from along the route, if the latest report showed that.
@@ -30,13 +32,17 @@ export const newTrack = (vehicle) => ({
   trial: undefined,
 });
 
+export const isPlaced = (track) => track.along !== undefined;
+
+export const isOnRoute = (track) => isPlaced(track) && !track.astray && !track.leftForAnother;
+
 /** Until a bus has been seen to move along the run, its place is a guess that can be taken back. */
 export const isProven = (track) => track.along - track.firstAlong >= PROVEN_METRES;
 
 export const hasFinished = (track, run) => track.leftAt.length === run.path.leaveAlong.length;
 
 function fix(track, report, along) {
-  if (!(along <= track.along + MOVED_METRES)) track.movedAt = report.at;
+  if (!isPlaced(track) || along > track.along + MOVED_METRES) track.movedAt = report.at;
   track.along = along;
   track.fixedAt = report.at;
   track.position = report;
