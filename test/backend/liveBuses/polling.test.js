@@ -28,8 +28,8 @@ async function requestTimes(t, minutes, answers = {}) {
   return asked;
 }
 
-test('GTFS-RT is read four times a minute, and SIRI-VM twice', async (t) => {
-  assert.deepEqual(await requestTimes(t, 1), { busRealtime: [0, 15, 30, 45], busSiri: [0, 30] });
+test('GTFS-RT is read four times a minute, and SIRI-VM twice, once a new instance has started up', async (t) => {
+  assert.deepEqual(await requestTimes(t, 1), { busRealtime: [0, 15, 30, 45], busSiri: [15, 45] });
 });
 
 for (const [status, times] of [
@@ -82,7 +82,8 @@ test('running times stay within a document however many there are, and old ones 
       path: { stopIds, stopShards: stopIds.map(() => 0) },
       route: { operatorCode: 'TEST' },
     };
-    for (const hop of history.roadOf(run).hops.slice(1)) {
+    for (let seq = 1; seq < stops; seq++) {
+      const hop = history.roadOf(run).hopInto(seq);
       for (const at of instants) observe(hop, 200 + 100 * Math.random(), momentOf(at));
     }
     history.noteChange(run, 1);
@@ -92,7 +93,7 @@ test('running times stay within a document however many there are, and old ones 
     await history.save(store, now);
     const restored = createHistory();
     await restored.load(store);
-    return estimate(restored.roadOf(run).hops[1], 60, momentOf(at));
+    return estimate(restored.roadOf(run).hopInto(1), 60, momentOf(at));
   };
 
   assert.equal(await savedEstimate(drive(2, [now - 63 * DAY]), now), 60);

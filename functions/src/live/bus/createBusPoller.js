@@ -30,8 +30,9 @@ export function createBusPoller({ store, clock, feeds, log, timetables, feedTime
     try {
       const timetable = await timetables.current();
       if (!timetable || timetable.version === fleet.schedule?.version) return;
-      fleet.schedule = await openSchedule(timetable);
-      fleet.journeys = attachJourneys(detachJourneys(fleet.journeys), fleet.schedule);
+      const schedule = await openSchedule(timetable);
+      fleet.journeys = attachJourneys(detachJourneys(fleet), schedule);
+      fleet.schedule = schedule;
     } catch (error) {
       if (!fleet.schedule) throw error;
       log.warn('The new timetable could not be loaded', { cause: error.message });
@@ -48,13 +49,13 @@ export function createBusPoller({ store, clock, feeds, log, timetables, feedTime
   }
 
   async function save() {
-    await saveJourneys(store, fleet.journeys, revision + 1);
+    await saveJourneys(store, fleet, revision + 1);
     revision++;
     await fleet.history.save(store, clock.now());
   }
 
-  async function poll(status) {
-    applyPoll(fleet, status, await readFeeds(status.feeds), clock.now());
+  async function poll(status, { isBusy } = {}) {
+    applyPoll(fleet, status, await readFeeds(status.feeds, { isBusy }), clock.now());
     status.shards = await publishShards(store, fleet, status.shards, clock.now());
     status.publishedAt = clock.now();
     await store.set(STATUS_PATH, status);
@@ -77,12 +78,13 @@ export function createBusPoller({ store, clock, feeds, log, timetables, feedTime
     /** Polls on each quarter of a minute. A slow poll costs the next its turn; a failed one does not. */
     runMinute() {
       const start = clock.now();
+      const isNewInstance = !fleet.schedule;
       return exclusively(async (status) => {
         for (let turn = start; turn < start + MINUTE; turn += POLL_SECONDS) {
           const wait = turn - clock.now();
           if (wait > 0) await clock.sleep(wait);
           else if (turn > start && wait < -POLL_SECONDS / 2) continue;
-          await poll(status).catch((error) =>
+          await poll(status, { isBusy: isNewInstance && turn === start }).catch((error) =>
             log.error('A bus poll failed', { cause: error.message }),
           );
         }

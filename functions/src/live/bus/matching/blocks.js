@@ -1,6 +1,6 @@
 import { metresBetween } from '../../../geo/distance.js';
 import { HOUR } from '../../../time/london.js';
-import { firstStopOf, pointOf } from './patternStops.js';
+import { firstStopOf, pointOf } from './networkColumns.js';
 
 const SAME_TERMINUS_METRES = 500;
 

@@ -1,13 +1,12 @@
-import { areaOf } from '../coverage.js';
-import { firstStopOf, lastStopOf } from './patternStops.js';
+import { isLondonBusStop } from '../../../timetable/stopKinds.js';
+import { firstStopOf, lastStopOf } from './networkColumns.js';
 
 // London's buses all report under TfL's code, whichever company runs them.
-const LONDON = { operator: 'TFLO', area: '490' };
+const TFL = 'TFLO';
 
 export const tidyLine = (line) => line.replaceAll('_', ' ').trim().toUpperCase();
 
-export const isRunBy = (route, operator) =>
-  operator === route.operatorCode || operator === LONDON.operator;
+export const isRunBy = (route, operator) => operator === route.operatorCode || operator === TFL;
 
 /** Gives the patterns of the line that a report or a cancellation names. */
 export function createLineIndex(network) {
@@ -24,9 +23,9 @@ export function createLineIndex(network) {
     for (const feedId of route.feedIds ?? []) add(byFeedId, feedId, pattern);
 
     const ends = [firstStopOf(network, pattern), lastStopOf(network, pattern)];
-    const inLondon = ends.some((stop) => areaOf(stops.id[stop]) === LONDON.area);
-    if (inLondon && route.operatorCode !== LONDON.operator) {
-      add(byName, `${LONDON.operator} ${line}`, pattern);
+    const inLondon = ends.some((stop) => isLondonBusStop(stops.id[stop]));
+    if (inLondon && route.operatorCode !== TFL) {
+      add(byName, `${TFL} ${line}`, pattern);
     }
   }
 

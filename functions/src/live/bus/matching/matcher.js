@@ -3,7 +3,7 @@ import { greatest, least, range } from 'd3-array';
 import { indexAtOrBefore } from '../../../numbers.js';
 import { HOUR, MINUTE, londonDay, serviceDayStart } from '../../../time/london.js';
 import { createLineIndex } from './lines.js';
-import { columnOf, firstStopOf, lastStopOf } from './patternStops.js';
+import { columnOf, firstStopOf, lastStopOf } from './networkColumns.js';
 
 // Wide enough for a start time given in the wrong zone.
 const START_TOLERANCE_SECONDS = 2 * HOUR;

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
-import { TIMING_POINT } from '../../../timetable/callFlags.js';
 import { areaOf } from '../coverage.js';
 import { shardAt } from '../published/shards.js';
 import { dwellsAt, hidesWaitBefore } from './layovers.js';
+import { columnOf, pointOf, profileOf } from './networkColumns.js';
 
 // A bus is at a stop from this far before it to this far past: its own length, and GPS error.
 const AT_STOP_METRES = 25;
@@ -16,7 +16,7 @@ function leavingPoints(stopAlong, profile) {
   // Even a line of no length has to be left.
   const end = Math.max(1, stopAlong[last] - Math.min(AT_STAND_METRES, lastHop / 2));
   let furthest = 0;
-  return Array.from(stopAlong, (along, seq) => {
+  return stopAlong.map((along, seq) => {
     const waits =
       seq === 0 || dwellsAt(profile, seq) || hidesWaitBefore(profile, stopAlong, seq + 1);
     furthest = Math.max(furthest, along + (waits ? AT_STAND_METRES : AT_STOP_METRES));
@@ -24,28 +24,23 @@ function leavingPoints(stopAlong, profile) {
   });
 }
 
-function describePath({ patterns, calls, stops, trips, offsets }, shape, pattern) {
-  const trip = patterns.firstTrip[pattern];
-  const profile = {
-    arrivals: offsets.subarray(trips.arrivals[trip]),
-    departures: offsets.subarray(trips.departures[trip]),
-  };
-  const range = [patterns.firstCall[pattern], patterns.firstCall[pattern + 1]];
-  const called = Array.from(calls.stop.subarray(...range));
+function describePath(network, shape, pattern) {
+  const { patterns, stops } = network;
+  const called = [...columnOf(network, 'stop', pattern)];
   const stopIds = called.map((stop) => stops.id[stop]);
-  const pointOf = (stop) => ({ lat: stops.lat[stop], lon: stops.lon[stop] });
-  const stopShards = called.map((stop) => shardAt(pointOf(stop)));
+  const stopShards = called.map((stop) => shardAt(pointOf(network, stop)));
   return {
     lats: shape.lats,
     lons: shape.lons,
     pointAlong: shape.metres,
     stopIds,
     stopAlong: shape.stopMetres,
-    reachAlong: Array.from(shape.stopMetres, (along) => Math.max(0, along - AT_STOP_METRES)),
-    leaveAlong: leavingPoints(shape.stopMetres, profile),
-    timingPoints: Array.from(calls.flags.subarray(...range), (flags) => (flags & TIMING_POINT) > 0),
-    origin: pointOf(called[0]),
-    destination: pointOf(called.at(-1)),
+    // Where a bus counts as having reached each stop, and as having left it.
+    reachAlong: shape.stopMetres.map((along) => Math.max(0, along - AT_STOP_METRES)),
+    leaveAlong: leavingPoints(shape.stopMetres, profileOf(network, patterns.firstTrip[pattern])),
+    callFlags: columnOf(network, 'flags', pattern),
+    origin: pointOf(network, called[0]),
+    destination: pointOf(network, called.at(-1)),
     stopShards,
     shards: [...new Set(stopShards)],
     areas: [...new Set(stopIds.map(areaOf))],

@@ -1,17 +1,17 @@
 import { clamp, indexAtOrBefore } from '../../../numbers.js';
 import { serviceDayStart } from '../../../time/london.js';
+import { profileOf } from './networkColumns.js';
 import { createPaths } from './paths.js';
 
 /** A run is one trip on one day. Its `arrivals` and `departures` are seconds from `originTime`. */
 export function createRuns(network, shapes) {
-  const { trips, patterns, routes, offsets } = network;
+  const { trips, patterns, routes } = network;
   const pathOf = createPaths(network, shapes);
 
   function runOf({ trip, day, originTime = serviceDayStart(day) + trips.start[trip] }) {
     const pattern = trips.pattern[trip];
     const path = pathOf(pattern);
-    const profile = (start) => offsets.subarray(start, start + path.stopIds.length);
-    const arrivals = profile(trips.arrivals[trip]);
+    const { arrivals, departures } = profileOf(network, trip);
     return {
       trip,
       day,
@@ -20,7 +20,7 @@ export function createRuns(network, shapes) {
       originTime,
       endTime: originTime + arrivals.at(-1),
       arrivals,
-      departures: profile(trips.departures[trip]),
+      departures,
       // Worked out when it is first predicted.
       plan: undefined,
     };

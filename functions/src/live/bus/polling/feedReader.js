@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { backOffBy } from '../../../feeds/backOff.js';
 import { FeedError, download, downloadStream } from '../../../feeds/download.js';
 import { parseGtfsRealtime } from '../../../feeds/gtfsRealtime.js';
 import { parseSiriCancellations } from '../../../feeds/siriCancellations.js';
@@ -15,8 +16,7 @@ const SIRI_EVERY_SECONDS = 30;
 const CANCELLATIONS_EVERY_SECONDS = MINUTE;
 // Polls start a second or two off the beat.
 const SLACK_SECONDS = 3;
-const LASTING_FAILURES = 10;
-const LONGEST_RETRY_AFTER = 5 * MINUTE;
+const LONGEST_RETRY_AFTER_SECONDS = 5 * MINUTE;
 
 async function readZipped(feed, { timeoutSeconds, ending, maxBytes }, parse) {
   const archive = await download(feed, { timeoutSeconds, maxBytes: MAX_ZIP_BYTES });
@@ -38,26 +38,36 @@ const READERS = {
     parseSiriCancellations(downloadStream(feed, { ...limits, maxBytes: MAX_XML_BYTES })),
 };
 
-/** A first fault may be a blip. Waits stay short, so that a feed is soon seen to have recovered. */
-function backOffAfter({ status, retryAfter = 0 }, failures) {
+// Waits stay short, so that a feed is soon seen to have recovered: a minute from the tenth failure.
+const waitAfter = backOffBy(
+  [1, ...Array(8).fill(2), 4].map((polls) => polls * POLL_SECONDS - SLACK_SECONDS),
+  LONGEST_RETRY_AFTER_SECONDS,
+);
+
+/** A first fault may be a blip, unless it is a refusal. A file that is missing costs the feed nothing. */
+function backOffAfter({ status, retryAfter }, failures) {
   if (status === 404) return 0;
   const isRefusal = status === 403 || status === 429;
-  let polls = failures === 1 && !isRefusal ? 1 : 2;
-  if (failures >= LASTING_FAILURES) polls = 4;
-  return Math.max(polls * POLL_SECONDS - SLACK_SECONDS, Math.min(retryAfter, LONGEST_RETRY_AFTER));
+  return waitAfter(isRefusal ? Math.max(2, failures) : failures, retryAfter);
 }
 
+const isDue = (record, everySeconds, now) =>
+  !record || record.failures > 0 || now >= record.triedAt + everySeconds - SLACK_SECONDS;
+
+const canLead = (realtime, now) =>
+  realtime?.reports.length > 0 && now - realtime.producedAt < LIVE_SECONDS / 2;
+
 /**
- * Gives `readFeeds(records)`, which reads the feeds that are due and notes how each did in
- * `records`, by name. A feed that is not due, or fails, gives undefined.
+ * Gives `readFeeds(records, { isBusy })`, which reads the feeds that are due and notes how each did
+ * in `records`, by name. A poll that `isBusy` leaves SIRI-VM, ten times heavier, to the next one,
+ * unless it has to take over from GTFS-RT.
  */
 export function createFeedReader({ feeds, clock, log, timeoutSeconds }) {
-  async function read(records, name, everySeconds = 0) {
+  async function read(records, name) {
     if (!feeds[name]) return undefined;
-    const record = (records[name] ??= { failures: 0, triedAt: 0, retryAt: 0 });
+    const record = (records[name] ??= { failures: 0, retryAt: 0 });
     const now = clock.now();
-    const isDue = record.failures > 0 || now >= record.triedAt + everySeconds - SLACK_SECONDS;
-    if (!isDue || now < record.retryAt) return undefined;
+    if (now < record.retryAt) return undefined;
 
     record.triedAt = now;
     try {
@@ -75,22 +85,21 @@ export function createFeedReader({ feeds, clock, log, timeoutSeconds }) {
     }
   }
 
-  async function readPositions(records) {
-    const triedAt = records.busSiri?.triedAt;
+  async function readPositions(records, isSiriDue) {
     const [realtime, siri] = await Promise.all([
       read(records, 'busRealtime'),
-      read(records, 'busSiri', SIRI_EVERY_SECONDS),
+      isSiriDue && read(records, 'busSiri'),
     ]);
-    const leads =
-      realtime?.reports.length > 0 && clock.now() - realtime.producedAt < LIVE_SECONDS / 2;
-    const takesOver = !leads && records.busSiri?.triedAt === triedAt;
+    const takesOver = !isSiriDue && !canLead(realtime, clock.now());
     return [realtime, takesOver ? await read(records, 'busSiri') : siri].filter(Boolean);
   }
 
-  return async (records) => {
+  return async (records, { isBusy }) => {
+    const now = clock.now();
     const [positions, cancellations] = await Promise.all([
-      readPositions(records),
-      read(records, 'busCancellations', CANCELLATIONS_EVERY_SECONDS),
+      readPositions(records, !isBusy && isDue(records.busSiri, SIRI_EVERY_SECONDS, now)),
+      isDue(records.busCancellations, CANCELLATIONS_EVERY_SECONDS, now) &&
+        read(records, 'busCancellations'),
     ]);
     return { positions, cancellations };
   };

@@ -1,4 +1,4 @@
-// The journeys being followed, as a new instance or a new timetable needs them: by id, not index.
+// The journeys being followed, as a new instance or a new timetable needs them.
 import { decodePack, encodePack, readParts, writeParts } from '../../../store/packs.js';
 import { isListed } from '../matching/runs.js';
 import { newJourney } from '../tracking/journeys.js';
@@ -12,11 +12,13 @@ const slotPath = (revision) => `busState/journeys-${revision % 2}`;
 
 const lengthOf = (run) => run.path.stopAlong.at(-1);
 
-export const detachJourneys = (journeys) =>
+export const detachJourneys = ({ journeys, schedule }) =>
   [...journeys.values()]
     .filter(({ run }) => isListed(run))
     .map(({ id, run, tracks, forecast, cancellation, passedBefore }) => ({
       id,
+      // A match holds for one version of the timetable, and is far quicker to follow than an id.
+      match: { trip: run.trip, day: run.day, version: schedule.version },
       length: lengthOf(run),
       known: { tracks, forecast, cancellation, passedBefore },
     }));
@@ -32,8 +34,8 @@ function rescale(track, { leaveAlong }, scale) {
 
 export function attachJourneys(detached, schedule) {
   const journeys = new Map();
-  for (const { id, length, known } of detached) {
-    const match = schedule.byTripId(id);
+  for (const { id, match: before, length, known } of detached) {
+    const match = before?.version === schedule.version ? before : schedule.byTripId(id);
     if (!match) continue;
     const run = schedule.runOf(match);
     for (const track of known.tracks) rescale(track, run.path, lengthOf(run) / length);
@@ -49,8 +51,8 @@ export async function loadJourneys(store, { format, revision, parts }) {
   return decodePack(await readParts(store, slotPath(revision), parts)).flatMap(decodePack);
 }
 
-export async function saveJourneys(store, journeys, revision) {
-  const detached = detachJourneys(journeys);
+export async function saveJourneys(store, fleet, revision) {
+  const detached = detachJourneys(fleet);
   const batches = [];
   while (detached.length > 0) batches.push(encodePack(detached.splice(0, BATCH), { level: 1 }));
   const parts = await writeParts(store, slotPath(revision), encodePack(batches, { level: 0 }));

@@ -27,12 +27,14 @@ export function createHistory() {
   }
 
   function describeRoad({ path, route }) {
-    const hopInto = (stopId, seq) =>
-      pageAt(hopPageId(path, seq)).tally(`${path.stopIds[seq - 1]} ${stopId}`);
+    const { stopIds } = path;
+    const hops = new Array(stopIds.length);
+    const findHop = (seq) =>
+      pageAt(hopPageId(path, seq)).tally(`${stopIds[seq - 1]} ${stopIds[seq]}`);
     const ofOperator = (name) =>
       pageAt(operatorPageId(path)).tally(`${route.operatorCode} ${name}`);
     return {
-      hops: path.stopIds.map((stopId, seq) => (seq > 0 ? hopInto(stopId, seq) : undefined)),
+      hopInto: (seq) => (hops[seq] ??= findHop(seq)),
       operatorPace: ofOperator('pace'),
       errors: {
         early: ofOperator('early'),

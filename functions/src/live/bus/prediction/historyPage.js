@@ -7,7 +7,7 @@ const MAX_TALLIES = 10_000;
 const FORGET_AFTER_SECONDS = 60 * DAY;
 
 function pack(tallies, now) {
-  const kept = [...tallies].filter(([, tally]) => now - tally[SEEN_AT] < FORGET_AFTER_SECONDS);
+  const kept = tallies.filter(([, tally]) => now - tally[SEEN_AT] < FORGET_AFTER_SECONDS);
   if (kept.length > MAX_TALLIES) {
     kept.sort(([, a], [, b]) => b[SEEN_AT] - a[SEEN_AT]).splice(MAX_TALLIES);
   }
@@ -20,27 +20,29 @@ function pack(tallies, now) {
   return encodePack({ now, keys: kept.map(([key]) => key), values }, { level: 1 });
 }
 
-function unpack(bytes) {
-  const { now, keys, values } = decodePack(bytes);
-  const tallies = new Map();
-  keys.forEach((key, index) => {
-    const tally = newTally().map((_, field) => values[index * TALLY_LENGTH + field]);
-    tally[SEEN_AT] = now - tally[SEEN_AT];
-    tallies.set(key, tally);
-  });
-  return tallies;
+function unpackTally({ now, values }, index) {
+  const tally = newTally();
+  for (let field = 0; field < TALLY_LENGTH; field++) {
+    tally[field] = values[index * TALLY_LENGTH + field];
+  }
+  tally[SEEN_AT] = now - tally[SEEN_AT];
+  return tally;
 }
 
-/** The tallies, by key, that are stored in one document. */
+/** The tallies, by key, of one document. Each is unpacked when first used, for a quick start. */
 export function openPage({ savedAt = 0, bytes } = {}) {
-  const tallies = bytes ? unpack(bytes) : new Map();
-  return {
-    savedAt,
-    changed: false,
-    toBytes: (now) => pack(tallies, now),
-    tally(key) {
-      if (!tallies.has(key)) tallies.set(key, newTally());
-      return tallies.get(key);
-    },
-  };
+  const { keys = [], ...saved } = bytes ? decodePack(bytes) : {};
+  // A tally, or else its index among the saved ones.
+  const entries = new Map(keys.map((key, index) => [key, index]));
+
+  function tally(key) {
+    const entry = entries.get(key);
+    if (Array.isArray(entry)) return entry;
+    const opened = entry === undefined ? newTally() : unpackTally(saved, entry);
+    entries.set(key, opened);
+    return opened;
+  }
+
+  const everyTally = () => Array.from(entries.keys(), (key) => [key, tally(key)]);
+  return { savedAt, changed: false, tally, toBytes: (now) => pack(everyTally(), now) };
 }

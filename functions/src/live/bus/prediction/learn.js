@@ -21,17 +21,17 @@ export const paceOf = ({ pace }) =>
 
 function learnHop(history, run, track, seq, from, to) {
   const moment = momentOf(to);
-  const { hops, operatorPace } = history.roadOf(run);
+  const { hopInto, operatorPace } = history.roadOf(run);
   const planned = planOf(run).seconds[seq];
-  const expected = estimate(hops[seq], planned * estimate(operatorPace, 1, moment), moment);
+  const expected = estimate(hopInto(seq), planned * estimate(operatorPace, 1, moment), moment);
 
   // One slow bus is an incident, such as a change of driver, and is discounted. Two are traffic.
-  let seconds = capUnlessRepeated(hops[seq], to - from, 1.5 * expected + 15);
+  let seconds = capUnlessRepeated(hopInto(seq), to - from, 1.5 * expected + 15);
   // An early bus that is slow is as likely to be killing time as to be in traffic.
   const isEarly = from + expected < run.originTime + run.arrivals[seq] - MINUTE / 2;
   if (isEarly && seconds > expected) seconds = (seconds + expected) / 2;
 
-  observe(hops[seq], seconds / paceOf(track), moment);
+  observe(hopInto(seq), seconds / paceOf(track), moment);
   observe(operatorPace, seconds / planned, moment, Math.min(1, planned / OPERATOR_SAMPLE_SECONDS));
   history.noteChange(run, seq);
 

@@ -1,6 +1,7 @@
 // What the timetable alone says of a run: how long each hop takes, and where an early bus waits.
 import { clamp } from '../../../numbers.js';
 import { MINUTE } from '../../../time/london.js';
+import { TIMING_POINT } from '../../../timetable/callFlags.js';
 import { dwellsAt, hidesWaitBefore } from '../matching/layovers.js';
 import { departureAt } from '../matching/runs.js';
 
@@ -31,7 +32,8 @@ function hopTimes({ path: { stopAlong }, arrivals, departures }) {
 }
 
 function waits(run) {
-  const { stopAlong, timingPoints } = run.path;
+  const { stopAlong, stopIds, callFlags } = run.path;
+  const timingPoints = stopIds.map((_, seq) => (callFlags[seq] & TIMING_POINT) > 0);
   // Marks on every call, or on the two ends alone, tell nothing.
   const between = timingPoints.slice(1, -1);
   const isMarked = between.includes(true) && between.includes(false);

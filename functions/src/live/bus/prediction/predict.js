@@ -21,7 +21,7 @@ function shareLeft({ reachAlong }, seq, along) {
  */
 export function predict(history, run, track) {
   const { seconds, waits } = planOf(run);
-  const { hops, operatorPace, errors } = history.roadOf(run);
+  const { hopInto, operatorPace, errors } = history.roadOf(run);
   const moment = momentOf(track.fixedAt);
   const usualPace = estimate(operatorPace, 1, moment);
   const { marginAt, leanTowards } = quotingRules(errors, moment);
@@ -34,11 +34,11 @@ export function predict(history, run, track) {
   // The margin grows from the last moment that is certain: this report, or a wait for the clock.
   let certainAt = track.fixedAt;
 
-  for (let seq = times.length; seq < hops.length; seq++) {
+  for (let seq = times.length; seq < seconds.length; seq++) {
     const due = departureAt(run, seq);
     const share = shareLeft(run.path, seq, track.along);
     if (share > 0) {
-      const running = share * pace * estimate(hops[seq], seconds[seq] * usualPace, moment);
+      const running = share * pace * estimate(hopInto(seq), seconds[seq] * usualPace, moment);
       const delay = likeliest + running - due;
       likeliest += running * (1 - HURRY * clamp(delay / HURRY_SECONDS, -1, 1));
     }

@@ -1,4 +1,4 @@
-// Stops here are indexes into the network's columns.
+// Reads the packed network. A stop, a pattern and a trip are each an index into its columns.
 
 /** One column of the network's calls, for the calls of one pattern. */
 export const columnOf = ({ patterns, calls }, name, pattern) =>
@@ -11,3 +11,11 @@ export const lastStopOf = ({ patterns, calls }, pattern) =>
   calls.stop[patterns.firstCall[pattern + 1] - 1];
 
 export const pointOf = ({ stops }, stop) => ({ lat: stops.lat[stop], lon: stops.lon[stop] });
+
+/** A trip's `arrivals` and `departures` at each call, in seconds from its start. */
+export function profileOf({ patterns, trips, offsets }, trip) {
+  const pattern = trips.pattern[trip];
+  const calls = patterns.firstCall[pattern + 1] - patterns.firstCall[pattern];
+  const from = (start) => offsets.subarray(start, start + calls);
+  return { arrivals: from(trips.arrivals[trip]), departures: from(trips.departures[trip]) };
+}
