@@ -56,7 +56,8 @@ async function startBackend(run, scene) {
   );
   process.env.FIRESTORE_EMULATOR_HOST = firestoreHost;
 
-  const warn = (...entry) => run.isEnding() || console.warn(...entry);
+  const warn = (message, fields) =>
+    run.isEnding() || console.warn(message, JSON.stringify(fields) ?? '');
   const log = { info() {}, warn, error: warn };
   const pushInbox = createPushInbox();
   const store = openEmulatorStore(PROJECT_ID);

@@ -17,7 +17,7 @@ export function SampleAdBanner({ onLoad, onError }) {
   return (
     <View style={styles.banner}>
       <Coffee size={20} color={colours.muted} />
-      <Text variant="detail" colour={colours.muted} style={styles.words}>
+      <Text allowFontScaling={false} variant="detail" colour={colours.muted} style={styles.words}>
         Sample advert: coffee for the journey
       </Text>
     </View>
