@@ -2,7 +2,7 @@
 //   feeds       by name: when each was last read, and the pack of its last good notices
 //   published   the pack of placed alerts, and the `basis` that it was made from
 //   busAreas    by area: when the bus feed last carried anything for it
-import { createPackShelf } from './packShelf.js';
+import { createPackShelf } from '../store/packShelf.js';
 
 const PATH = 'alertStatus/current';
 

@@ -1,18 +1,13 @@
 import { SCHEDULED_FUNCTIONS } from '../config/functions.js';
 import { createPusher } from '../push/createPusher.js';
 import { withLease } from '../store/lease.js';
-import { londonDay } from '../time/london.js';
 import { alertShelf, readAlertStatus, writeAlertStatus } from './alertStatus.js';
-import { assembleAlertSet } from './assembleAlertSet.js';
 import { AREA_COVERED_FOR } from './coverage.js';
-import { openAlertSet } from './openAlertSet.js';
-import { createPlacer } from './placing/createPlacer.js';
 import { pollFeed } from './polling/pollFeed.js';
-import { SOURCES } from './polling/sources.js';
+import { configuredSources } from './polling/sources.js';
+import { createPublisher } from './publishing/createPublisher.js';
+import { openAlertSet } from './publishing/openAlertSet.js';
 import { gatherStationMessages } from './stationMessages.js';
-
-const mapValues = async (names, valueOf) =>
-  Object.fromEntries(await Promise.all(names.map(async (name) => [name, await valueOf(name)])));
 
 function stampBusAreas(known, { busAreas }, { checkedAt } = {}, now) {
   const stamps = [...Object.entries(known), ...busAreas.map((area) => [area, checkedAt])];
@@ -23,41 +18,29 @@ function stampBusAreas(known, { busAreas }, { checkedAt } = {}, now) {
 export function createAlertJob({ store, clock, feeds, log, timetables, pushSender }) {
   const shelf = alertShelf(store);
   const pusher = createPusher({ store, clock, log, pushSender });
-  let placing;
+  const publish = createPublisher(shelf);
   let opened;
 
-  function poll(states, now) {
-    const names = Object.keys(SOURCES).filter((name) => feeds[name]);
-    return mapValues([...names, ...(feeds.railBoards ? ['stationMessages'] : [])], (name) =>
-      feeds[name]
-        ? pollFeed({ feed: feeds[name], shelf, log }, states[name], now)
-        : gatherStationMessages({ store, shelf }, states[name], now),
-    );
-  }
-
-  async function placerFor(timetable) {
-    if (!placing || placing.version !== timetable?.version) {
-      placing = { version: timetable?.version, placer: createPlacer(await timetable?.catalogue()) };
+  async function poll(before, now) {
+    const polls = configuredSources(feeds).map(async (name) => [
+      name,
+      await pollFeed({ feed: feeds[name], shelf, log }, before[name], now),
+    ]);
+    const states = Object.fromEntries(await Promise.all(polls));
+    if (feeds.railBoards) {
+      states.stationMessages = await gatherStationMessages(
+        { store, shelf },
+        before.stationMessages,
+        now,
+      );
     }
-    return placing.placer;
-  }
-
-  async function publish(states, timetable, published, now) {
-    const read = Object.keys(states).filter((name) => states[name].pack);
-    const basis = [
-      timetable?.version,
-      londonDay(now),
-      ...read.map((name) => states[name].pack.path),
-    ].join();
-    if (basis === published?.basis) return published;
-    const readings = await mapValues(read, (name) => shelf.load(states[name].pack));
-    const { set, ...facts } = assembleAlertSet(readings, await placerFor(timetable), now);
-    return { ...facts, basis, pack: await shelf.save('published', set, published?.pack) };
+    return states;
   }
 
   async function open(pack) {
-    if (opened?.path !== pack.path)
+    if (opened?.path !== pack.path) {
       opened = { path: pack.path, set: openAlertSet(await shelf.load(pack)) };
+    }
     return opened.set;
   }
 
@@ -65,7 +48,7 @@ export function createAlertJob({ store, clock, feeds, log, timetables, pushSende
     const now = clock.now();
     const [before, timetable] = await Promise.all([readAlertStatus(store), timetables.current()]);
     const states = await poll(before.feeds, now);
-    const published = await publish(states, timetable, before.published, now);
+    const published = await publish({ states, timetable, published: before.published, now });
     const busAreas = stampBusAreas(before.busAreas, published, states.busDisruptions, now);
     // A feed counts as checked only once what it said is published, in this one write.
     await writeAlertStatus(store, { version: 1, feeds: states, published, busAreas });

@@ -1,13 +1,13 @@
 import { parseTripId } from '../timetable/ids.js';
-import { affects } from './affects.js';
-import { listAlerts } from './alertAnswer.js';
-import { createAlertReader } from './alertReader.js';
 import { feedState } from './coverage.js';
 import { isInForce } from './periods.js';
-import { SOURCES } from './polling/sources.js';
+import { configuredSources } from './polling/sources.js';
+import { affects } from './serving/affects.js';
+import { listAlerts } from './serving/alertAnswer.js';
+import { createAlertReader } from './serving/alertReader.js';
+import { hitsFromRows } from './serving/stopHits.js';
 import { worseOf } from './severity.js';
 import { createStationMessages } from './stationMessages.js';
-import { roamingHits } from './stopHits.js';
 
 /** A row is judged at the time that it leaves: a closure from 20:00 marks the 20:10, not the 19:50. */
 function markRow(row, hits, { stop, now }) {
@@ -28,14 +28,14 @@ export function createAlerts({ store, clock, feeds, log }) {
   /** Mark the rows first: they can bring further alerts to light. */
   async function forStop(request) {
     const { now } = request;
-    const { hits, roaming, checks } = await reader.lookAt(request);
+    const { hits, hitsFrom, checks } = await reader.lookAt(request);
     const rows = [];
-    const allHits = () => [...hits, ...roaming(rows)];
+    const allHits = () => [...hits, ...hitsFrom(rows)];
     return {
       feed: feedState(checks, now),
       mark(row) {
         rows.push(row);
-        const own = hits.concat(roaming([row]));
+        const own = hits.concat(hitsFrom([row]));
         if (own.length > 0) markRow(row, own, request);
       },
       get alerts() {
@@ -61,7 +61,7 @@ export function createAlerts({ store, clock, feeds, log }) {
         const time = Math.max(now, expectedTime ?? schedDep ?? schedArr ?? now);
         return [
           ...set.hitsAt(stopId),
-          ...roamingHits(set, { id: stopId, lat, lon }, [trip]),
+          ...hitsFromRows(set, { id: stopId, lat, lon }, [trip]),
         ].filter(
           ({ alert, reach }) => isInForce(alert, time) && affects(reach, trip, isTimetabled),
         );
@@ -76,7 +76,7 @@ export function createAlerts({ store, clock, feeds, log }) {
       entries,
       skipped,
     });
-    const names = Object.keys(SOURCES).filter((name) => feeds[name]);
+    const names = configuredSources(feeds);
     return {
       feeds: Object.fromEntries(names.map((name) => [name, reportOf(status.feeds[name])])),
       alerts: {

@@ -1,8 +1,16 @@
-// A notice is an alert as one feed wrote it, before it is placed on the timetable.
+// A notice is an alert as one feed wrote it, before it is placed on the timetable. Besides its
+// words, `severity`, `periods` and `scopes`, it may have:
+//   key, subject      the feed's own id for it or, where there is none, what it is about
+//   entry             the entry of the file that it came from, if that is not its key
+//   gist              the words that tell a repeat, if not its title and description
+//   undated           the feed gave no times, so it starts when it is first seen
+//   page, aboutPage   an incident's web page, and the one that a station's message links to
 import { FeedError } from '../feeds/download.js';
+import { digestOf } from '../store/digest.js';
 import { parseInstant } from '../time/london.js';
 import { tidyPeriods } from './periods.js';
-import { digestOf, firstSentence, oneLine, shorten } from './wording.js';
+import { uniqueBy } from './unique.js';
+import { firstSentence, oneLine, shorten } from './wording.js';
 
 const MAX_TITLE_LENGTH = 240;
 const MAX_TEXT_LENGTH = 10_000;
@@ -29,9 +37,7 @@ export function makeNotice({ title, description = '', advice, links = [], period
     title: shorten(headline, MAX_TITLE_LENGTH),
     description: shorten(description || headline, MAX_TEXT_LENGTH),
     advice: advice ? shorten(advice, MAX_TEXT_LENGTH) : undefined,
-    links: links
-      .filter(({ url }, index) => links.findIndex((link) => link.url === url) === index)
-      .slice(0, MAX_LINKS),
+    links: uniqueBy(links, ({ url }) => url).slice(0, MAX_LINKS),
     periods: validPeriods,
   };
 }

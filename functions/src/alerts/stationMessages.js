@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
-import { readStationMessages } from '../feeds/railIncidentsAtStation.js';
+import { readStationMessages } from '../feeds/darwinMessages.js';
 import { cachedRead } from '../store/cachedRead.js';
 import { decodePack, encodePack } from '../store/packs.js';
 import { HOUR, MINUTE } from '../time/london.js';

@@ -1,9 +1,3 @@
-import { createHash } from 'node:crypto';
-
-/** A short, stable name for some text or bytes. */
-export const digestOf = (content) =>
-  createHash('sha256').update(content).digest('hex').slice(0, 20);
-
 export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
 
 /** Cuts at a space, so that neither a word nor an emoji is split. */

@@ -29,10 +29,15 @@ function check(schema, answer, what) {
   if (!schema.safeParse(answer).success) throw new Error(`Darwin's answer is not ${what}`);
 }
 
-const timeOf = (point, field) =>
-  (point[`${field}Specified`] && parseInstant(point[field])) || undefined;
+/** An unreadable time is refused, since a row that has none would hide its train. */
+function timeOf(point, field) {
+  if (!point[`${field}Specified`] || !point[field]) return undefined;
+  const time = parseInstant(String(point[field]));
+  if (Number.isNaN(time)) throw new Error(`Darwin's answer has a ${field} that is not ISO 8601`);
+  return time;
+}
 
-const placeOf = ({ locationName, crs, tiploc }) => ({ name: locationName ?? crs, crs, tiploc });
+const placeOf = ({ locationName, crs, tiploc }) => ({ name: locationName || crs, crs, tiploc });
 
 // `NoLog` is a point that the train has passed without a report.
 const hasHappened = (type) => type === 'Actual' || type === 'NoLog';

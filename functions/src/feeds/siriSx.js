@@ -4,7 +4,7 @@ import { FeedError } from './download.js';
 import { readHtml } from './htmlText.js';
 import { codeAt, eachSiriRecord, instantAt } from './siri.js';
 import { describeAuthor } from './siriSxAreas.js';
-import { saysStopIsClosed } from './siriSxClosures.js';
+import { saysRouteIsCut, saysStopIsClosed } from './siriSxClosures.js';
 import { infoLinksOf, isTrueAt, periodsOf } from './siriSxFields.js';
 import { readScopes } from './siriSxScopes.js';
 import { elementsAt, textAt } from './xml.js';
@@ -33,8 +33,8 @@ function readConsequence(element) {
 }
 
 /**
- * A stop is `closed` when the words say so. Buses also `mayNotStop` at one that the author takes
- * out of journey planners, and where a situation does that, its other lists are only context.
+ * A stop is `closed` when the words say so. Diverted buses `mayNotStop` at one that the author
+ * takes out of journey planners, and where a situation does that, its other lists are only context.
  */
 function scopesWithClosures(consequences, text) {
   const blocksStops = consequences.some(({ isBlocking }) => isBlocking);
@@ -44,7 +44,8 @@ function scopesWithClosures(consequences, text) {
       const limit = isBlocking ? MAX_BLOCKED_STOPS : blocksStops ? 0 : MAX_CLOSED_STOPS;
       const isPrecise = scope.stops.length > 0 && scope.stops.length <= limit;
       const closed = isPrecise && (saysClosed || saysStopIsClosed(advice.text));
-      return { ...scope, closed, mayNotStop: closed || (isPrecise && isBlocking) };
+      const isBypassed = isPrecise && isBlocking && [text, advice.text].some(saysRouteIsCut);
+      return { ...scope, closed, mayNotStop: closed || isBypassed };
     }),
   );
 }
@@ -58,7 +59,7 @@ function readSituation(element, { key, author }) {
     readConsequence,
   );
   const scopes = scopesWithClosures(consequences, `${title}\n${description.text}`);
-  const least = scopes.some((scope) => scope.closed) ? 'warning' : 'info';
+  const least = scopes.some((scope) => scope.mayNotStop) ? 'warning' : 'info';
   const advice = new Set(consequences.map((consequence) => consequence.advice.text));
   const identity = { key, author, edition: Number(textAt(element, 'Version')) || 0, scopes };
   // A withdrawal need have no words or dates, and still shows where its author is active.

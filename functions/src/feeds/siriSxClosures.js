@@ -15,6 +15,10 @@ const CLOSURE_WORDINGS = [
 
 const REOPENED = /\b(?:re-?opened|back in use|now open)\b/i;
 
+/** Whether the text says that buses leave their route, or that part of it is shut. */
+export const saysRouteIsCut = (text) =>
+  /\b(?:diver[ts]|clos(?:ed|ure)|curtail|terminat)/i.test(text);
+
 /** Whether the text says that a stop is closed or will not be served. */
 export const saysStopIsClosed = (text) =>
   text

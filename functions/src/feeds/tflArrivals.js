@@ -2,15 +2,7 @@
 import { z } from 'zod';
 import { MINUTE } from '../time/london.js';
 import { stationName } from '../timetable/stopNames.js';
-
-const MODES = {
-  tube: 'metro',
-  dlr: 'metro',
-  tram: 'tram',
-  overground: 'rail',
-  'elizabeth-line': 'rail',
-  'river-bus': 'ferry',
-};
+import { TFL_MODES } from './tflModes.js';
 
 // A vehicle that may use any of several platforms is listed at each, at slightly different times.
 const SAME_CALL_SECONDS = 5 * MINUTE;
@@ -82,7 +74,7 @@ function trainFields({ platformName = '', destinationName, towards }) {
 const busFields = ({ destinationName }) => ({ headsign: destinationName ?? 'Check front of bus' });
 
 function predictionOf(row, now) {
-  const mode = MODES[row.modeName] ?? 'bus';
+  const mode = TFL_MODES.get(row.modeName) ?? 'bus';
   return {
     ...callOf(row),
     ...(mode === 'bus' ? busFields(row) : trainFields(row)),
@@ -116,12 +108,14 @@ function withoutRepeats(predictions) {
 const bySoonest = (a, b) => a.expected - b.expected;
 
 /** One prediction for each call of each vehicle, soonest first, arrivals at a terminus included. */
-export const parsePredictions = (answer, now) =>
-  withoutRepeats(
-    validRows(answer, predictionSchema)
-      .map((row) => predictionOf(row, now))
-      .sort(bySoonest),
-  );
+export function parsePredictions(answer, now) {
+  const rows = validRows(answer, predictionSchema);
+  // It would read as "nothing is coming".
+  if (rows.length === 0 && answer.some((row) => row?.expectedArrival)) {
+    throw new Error("None of TfL's predictions has a readable stop, line and time");
+  }
+  return withoutRepeats(rows.map((row) => predictionOf(row, now)).sort(bySoonest));
+}
 
 /** The trains that leave in an ArrivalDepartures answer, which does not name its `line`. */
 export const parseDepartures = (answer, now, line) =>

@@ -1,50 +1,14 @@
-import { createNoticeList, makeNotice, readPeriod } from '../alerts/notice.js';
-import { firstSentence, oneLine, shorten } from '../alerts/wording.js';
+import { groups } from 'd3-array';
+import { makeNotice, readPeriod } from '../alerts/notice.js';
+import { oneLine } from '../alerts/wording.js';
 import { parseInstant } from '../time/london.js';
-import { FeedError } from './download.js';
-import { readHtml } from './htmlText.js';
-
-export const TFL = 'Transport for London';
+import { TFL_MODES } from './tflModes.js';
+import { headlineOf, readTflList, readTflText, TFL } from './tflNotices.js';
 
 // TfL's codes are no scale. Each list runs from the worst, and any other code is information.
 const SEVERE = [1, 2, 16, 3, 6];
 const WARNING = [4, 5, 11, 8, 15, 7, 9];
 const NO_ALERT = [10, 18, 20];
-
-const MODES = new Map([
-  ['tube', 'metro'],
-  ['dlr', 'metro'],
-  ['cable-car', 'metro'],
-  ['tram', 'tram'],
-  ['overground', 'rail'],
-  ['elizabeth-line', 'rail'],
-  ['bus', 'bus'],
-  ['river-bus', 'ferry'],
-]);
-export const TFL_MODES = [...MODES.keys()];
-
-/** TfL lays text out for signs, with line breaks that are written as a backslash and an n. */
-export function readTflText(text) {
-  const read = readHtml((text ?? '').replaceAll('\\n', ' '));
-  return { text: read.text === 'null' ? '' : oneLine(read.text), links: read.links };
-}
-
-export const headlineOf = (text) => shorten(firstSentence(text), 120);
-
-/** An error is an object where a list should be. */
-export function readTflList(bytes, keyOf, read) {
-  let entries;
-  try {
-    entries = JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    throw new FeedError("TfL's answer is not JSON");
-  }
-  if (!Array.isArray(entries)) throw new FeedError("TfL's answer is not a list");
-  const list = createNoticeList();
-  for (const entry of entries)
-    list.add(entry ? String(keyOf(entry)) : undefined, () => read(entry));
-  return list.finish();
-}
 
 function gravityOf({ statusSeverity }) {
   const place = [...SEVERE, ...WARNING].indexOf(statusSeverity);
@@ -94,7 +58,7 @@ function readEvent(line, statuses, now) {
     updatedAt:
       parseInstant(worst.disruption?.lastUpdate ?? worst.disruption?.created ?? '') ||
       periods[0]?.from,
-    scopes: [{ kind: 'tflLine', lineId: id, name, modeName, mode: MODES.get(modeName), stops }],
+    scopes: [{ kind: 'tflLine', lineId: id, name, modeName, mode: TFL_MODES.get(modeName), stops }],
   });
 }
 
@@ -102,18 +66,12 @@ function readLine(line, now) {
   if (typeof line.name !== 'string' || !line.id || !line.lineStatuses) {
     throw new Error('it is not a line status');
   }
-  if (!MODES.has(line.modeName)) return [];
+  if (!TFL_MODES.has(line.modeName)) return [];
   const troubles = line.lineStatuses
     .map((status) => ({ ...status, statusSeverity: Number(status.statusSeverity) }))
     .filter((status) => !NO_ALERT.includes(status.statusSeverity));
-  const reasonOf = (status) => oneLine(status.reason ?? '');
-  return [...new Set(troubles.map(reasonOf))].map((reason) =>
-    readEvent(
-      line,
-      troubles.filter((status) => reasonOf(status) === reason),
-      now,
-    ),
-  );
+  const events = groups(troubles, (status) => oneLine(status.reason ?? ''));
+  return events.map(([, statuses]) => readEvent(line, statuses, now));
 }
 
 /** Reads TfL's line statuses as `{ notices, skipped }`. They have a `subject` in place of a key. */

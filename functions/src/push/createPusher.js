@@ -1,6 +1,7 @@
-import { createPackShelf } from '../alerts/packShelf.js';
-import { createDeliveries, queueDeliveries } from './deliveries.js';
+import { createPackShelf } from '../store/packShelf.js';
+import { createDeliveries } from './deliveries.js';
 import { updateLedger } from './ledger.js';
+import { queueStarts } from './queue.js';
 import { removeReceipts } from './receipts.js';
 import { removeAbandoned } from './subscriptions.js';
 
@@ -11,7 +12,7 @@ export function createPusher({ store, clock, log, pushSender }) {
   const shelf = createPackShelf(store, 'pushLedger');
   const deliverDue = createDeliveries({ store, clock, log, pushSender });
 
-  async function queueStarts(set, feedsRead) {
+  async function noteStarts(set, feedsRead) {
     const now = clock.now();
     const before = (await store.get(POINTER))?.pack;
     const { ledger, starts, forgotten } = updateLedger(await shelf.load(before), {
@@ -20,7 +21,7 @@ export function createPusher({ store, clock, log, pushSender }) {
       now,
     });
     // Queued first: if the run dies here the start is queued again, and receipts stop a repeat.
-    await queueDeliveries(store, starts, now);
+    await queueStarts(store, starts, now);
     await removeReceipts(store, forgotten);
     const pack = await shelf.save('ledger', ledger, before);
     if (pack === before) return;
@@ -31,7 +32,7 @@ export function createPusher({ store, clock, log, pushSender }) {
   return {
     async push(set, feedsRead) {
       if (pushSender) {
-        await queueStarts(set, feedsRead);
+        await noteStarts(set, feedsRead);
         await deliverDue(set);
       }
       await removeAbandoned(store, clock.now());

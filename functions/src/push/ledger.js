@@ -2,9 +2,9 @@
 // An entry has the alert's `ids`, the day it was `lastListed`, and for the period that ends at
 // `until`, the `topics` that it has reached at severity `rank`.
 import { group, max } from 'd3-array';
-import { uniqueBy } from '../alerts/mergeRepeats.js';
 import { endOf, isInForce, periodAt } from '../alerts/periods.js';
 import { rankOf } from '../alerts/severity.js';
+import { uniqueBy } from '../alerts/unique.js';
 import { DAY, HOUR, londonDay } from '../time/london.js';
 import { areaTopic } from './subscriptions.js';
 

@@ -1,13 +1,11 @@
-import { uniqueBy } from '../alerts/mergeRepeats.js';
-import { digestOf, oneLine, shorten } from '../alerts/wording.js';
+import { badgesOf } from '../alerts/placing/reach.js';
+import { oneLine, shorten } from '../alerts/wording.js';
+import { digestOf } from '../store/digest.js';
 
 const MAX_LINES_NAMED = 5;
 
 function linesOf({ reaches }) {
-  const lines = uniqueBy(
-    reaches.flatMap((reach) => reach.lines ?? []),
-    ({ name }) => name,
-  );
+  const lines = badgesOf(reaches);
   return lines.length > MAX_LINES_NAMED ? '' : lines.map(({ name }) => name).join(', ');
 }
 

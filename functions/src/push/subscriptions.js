@@ -2,12 +2,12 @@
 // time at which each was added. Its document is named by the token's hash, so only the token's
 // holder can address it.
 import { createHash } from 'node:crypto';
-import { localAreaOf } from '../timetable/stopKinds.js';
 import { DAY } from '../time/london.js';
+import { localAreaOf } from '../timetable/stopKinds.js';
 
 const COLLECTION = 'subscriptions';
 const LIFETIME = 90 * DAY;
-export const PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 // Firestore's limit for array-contains-any.
 export const VALUES_PER_QUERY = 30;
 

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { createAlertLists } from '../alerts/alertLists.js';
+import { createAlertLists } from '../alerts/serving/alertLists.js';
 import { notFound, parseInput } from '../middleware/refusals.js';
 import {
   latParam,

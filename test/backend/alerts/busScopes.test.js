@@ -144,6 +144,17 @@ test('a closed stop is a warning however it was rated, and its buses may not sto
   assert.deepEqual(marksOf(await world.board('B')), ['7 info', 'X1 info']);
 });
 
+test('so is a stop that a diversion misses, but not one that is only kept out of planners', async (t) => {
+  const blocked = { stops: 'B', severity: 'slight', blocking: true };
+  const world = await startAlertWorld(t, [situation('Buses divert by Mill Lane', blocked)]);
+  const board = await world.board('B');
+  assert.deepEqual(marksOf(board), ['7 warning true', 'X1 warning true']);
+  assert.equal(board.alerts[0].stopClosed, undefined);
+
+  await world.publish([situation('Temporary traffic lights', blocked)]);
+  assert.deepEqual(marksOf(await world.board('B')), ['7 info', 'X1 info']);
+});
+
 test('the rest of a route is told of a closed stop without being closed itself', async (t) => {
   const Consequence = [
     consequence({ lines: ['TEST 7'], stops: 'ABC' }),

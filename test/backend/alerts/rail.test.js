@@ -14,7 +14,7 @@ import {
 
 const PAGE = 'https://www.nationalrail.co.uk/service-disruptions/coldwell-20270111/';
 const message = (xhtmlMessage, severity = 'Minor') => ({ severity, xhtmlMessage });
-const trailer = (severity) =>
+const signpost = (severity) =>
   message(`Delays at Coldwell. See <a href="${PAGE}">our site.</a>`, severity);
 
 async function startRailway(t, { incidents = [], messages = [], source } = {}) {
@@ -62,6 +62,7 @@ test('an incident is placed by its operators and the stations in its words', asy
     ['', 'Delays', 'Between Ayton Road and Coldwell Parkway'],
     ['', 'Delays between Here and There', 'Between Here and There'],
     ['', 'Delays', 'Between Ayton and Bishops Cross', ['LM']],
+    ['B', 'Trains diverted to Ayton / Bishops Cross', '', ['LM']],
     ['CF', 'Delays', 'Across the network', ['WM']],
     [
       'ABCF',
@@ -150,7 +151,7 @@ test('a message about an incident is shown and pushed as that one incident', asy
   const world = await startRailway(t);
   await world.board(station('A'));
   await world.subscribe('phone', [station('A')]);
-  await world.update({ messages: [trailer()] });
+  await world.update({ messages: [signpost()] });
   assert.deepEqual(titlesOf(await world.board(station('A'))), ['Delays at Coldwell']);
   await world.poll();
 
@@ -166,13 +167,13 @@ test('a message about an incident is shown and pushed as that one incident', asy
 });
 
 test('a message found at the first look at a station is pushed only once it gets worse', async (t) => {
-  const world = await startRailway(t, { messages: [trailer()] });
+  const world = await startRailway(t, { messages: [signpost()] });
   await world.board(station('A'));
   await world.subscribe('phone', [station('A')]);
   await world.poll();
   assert.equal(world.pushes.length, 0);
 
-  await world.update({ messages: [trailer('Major')] });
+  await world.update({ messages: [signpost('Major')] });
   await world.board(station('A'));
   await world.poll();
   assert.equal(world.pushes.length, 1);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { mergeRepeats } from '../../../functions/src/alerts/mergeRepeats.js';
+import { mergeRepeats } from '../../../functions/src/alerts/publishing/mergeRepeats.js';
 import { isInForce, tidyPeriods } from '../../../functions/src/alerts/periods.js';
 import { readHtml } from '../../../functions/src/feeds/htmlText.js';
 import { readSituations } from '../../../functions/src/feeds/siriSx.js';

@@ -4,10 +4,10 @@ import { rollup } from 'd3-array';
 import { unzipSync } from 'fflate';
 import { isInForce, periodAt } from '../../../functions/src/alerts/periods.js';
 import { readIncidents } from '../../../functions/src/feeds/railIncidents.js';
-import { readStationMessages } from '../../../functions/src/feeds/railIncidentsAtStation.js';
+import { readStationMessages } from '../../../functions/src/feeds/darwinMessages.js';
 import { readSituations } from '../../../functions/src/feeds/siriSx.js';
 import { readLineStatuses } from '../../../functions/src/feeds/tflStatus.js';
-import { readStopDisruptions } from '../../../functions/src/feeds/tflStatusOfStops.js';
+import { readStopDisruptions } from '../../../functions/src/feeds/tflStopDisruptions.js';
 import { toIso } from '../../../functions/src/time/london.js';
 import { needsShared, readShared } from '../../support/shared.js';
 import { startAlertWorld, titlesOf } from './support.js';
@@ -53,10 +53,10 @@ test(
     assert.deepEqual(
       leeds.alerts.map(({ severity, title, routeIds }) => [severity, title, routeIds.join()]),
       [
+        ['warning', 'Leeds, Wellington Street (Leeds)', 'FLDS-4,FLDS-4F'],
         ['warning', 'Leeds City Centre, Sweet Street (Leeds)', ''],
-        ['info', 'Leeds, Wellington Street (Leeds)', 'FLDS-4,FLDS-4F'],
-        ['info', 'Armley, Armley Gyratory (Leeds)', 'FLDS-4,FLDS-4F'],
-        ['info', 'Leeds, Elland Road (Leeds)', 'FLDS-55'],
+        ['warning', 'Armley, Armley Gyratory (Leeds)', 'FLDS-4,FLDS-4F'],
+        ['warning', 'Leeds, Elland Road (Leeds)', 'FLDS-55'],
       ],
     );
     assert.deepEqual(titlesOf(await world.alertsNear({ lat: 53.481, lon: -2.238 })).slice(0, 2), [
@@ -157,5 +157,7 @@ test("TfL's real notices are placed with NaPTAN alone", needsShared, async (t) =
   const namesOf = (lines) => lines.map(({ name }) => name).sort();
   assert.deepEqual(namesOf(board.alerts.flatMap(({ lines }) => lines)), namesOf(board.lines));
   assert.ok(board.departures.length > 0 && board.departures.every((row) => row.alertSeverity));
+  const routeIds = board.alerts.flatMap((alert) => alert.routeIds);
+  assert.ok(board.departures.every(({ routeId }) => routeIds.includes(routeId)));
   assert.deepEqual(titlesOf(await strike.alertsAt('940GZZLUOXC')), titlesOf(board));
 });

@@ -283,6 +283,12 @@ describe('asking TfL', () => {
     }
   });
 
+  it('has failed when no prediction can be read', async (t) => {
+    const arrivals = predict('201', 'C 10:05', { expectedArrival: '15/01/2027 10:05' });
+    const board = await (await startLondon(t, { arrivals })).board();
+    assert.deepEqual([rowsOf(board), board.feed], [['10:04'], 'failed']);
+  });
+
   it('is by station where a line is not one that we know', async (t) => {
     const london = await startLondon(t, { trips: [trip('10:00', 'ABCDE', { line: 'Fleet' })] });
     await london.board();

@@ -28,6 +28,9 @@ const refusals = {
     response.status(500).json({ Message: 'No' }),
   'a message in place of a board': (_request, response) => response.json({ Message: 'No' }),
   'a web page that quotes our key': `<p>${LOCAL_KEYS.railBoards}</p>`,
+  'a board whose times cannot be read': {
+    trainServices: [row(TEN_O_CLOCK, { std: '02/07/2027 10:10' })],
+  },
   'an answer that never comes': () => {},
 };
 for (const [name, board] of Object.entries(refusals)) {

@@ -1,18 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { createAtlas } from './atlas.js';
 import { placeNamedScope } from './namedScope.js';
+import { placePostedScope } from './postedScope.js';
 import { createRailwayPlacer } from './railwayScope.js';
 import { placeTflLineScope } from './tflLineScope.js';
-
-/** A notice posted at one stop. With `wording`, it marks only the trains that those words name. */
-export const placePostedScope = ({ stop, closed, wording, quiet }, { atlas } = {}) => ({
-  stopIds: [atlas?.stop(stop.id)?.id ?? stop.id],
-  services: wording === undefined ? undefined : { wording },
-  focal: true,
-  closed,
-  mayNotStop: closed,
-  quiet,
-});
 
 /** For one version of the timetable. `place` turns a notice's `scopes` into `reaches`. */
 export function createPlacer(catalogue) {

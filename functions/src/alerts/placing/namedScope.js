@@ -45,14 +45,18 @@ function operatorServices({ operators, mode }, { atlas }) {
   };
 }
 
+function servicesOf(scope, where) {
+  if (scope.lines.length > 0) return lineServices(scope, where);
+  return scope.operators.length > 0 ? operatorServices(scope, where) : {};
+}
+
 function areaReach(mode, areas, atlas) {
   if (ROAD_MODES.includes(mode)) return { stopIds: [], areas, services: { mode } };
-  const isRail = (other) => other === 'rail';
-  const isFerry = (other) => other === 'ferry';
   // Authors and timetables differ on what is a tram and what is a metro.
+  const kindOf = (one) => (['rail', 'ferry'].includes(one) ? one : 'light rail');
   const stations = areas
     .flatMap(atlas.stationsIn)
-    .filter((stop) => [isRail, isFerry].every((is) => is(stop.mode) === is(mode)));
+    .filter((stop) => kindOf(stop.mode) === kindOf(mode));
   return { stopIds: idsOf(stations) };
 }
 
@@ -60,13 +64,11 @@ function areaReach(mode, areas, atlas) {
 export function placeNamedScope(scope, { atlas, authorAreas = [] }) {
   const stopIds = new Set(scope.stops.map(({ id }) => atlas.stop(id)?.id ?? id));
   const areas = scope.areas.length > 0 ? scope.areas : authorAreas;
-  const findServices =
-    (scope.lines.length > 0 && lineServices) || (scope.operators.length > 0 && operatorServices);
-  const { routes, ...chosen } = findServices ? findServices(scope, { atlas, stopIds, areas }) : {};
+  const { routes, ...chosen } = servicesOf(scope, { atlas, stopIds, areas });
 
   if (stopIds.size > 0) {
     const { closed, mayNotStop } = scope;
-    return { ...chosen, stopIds: [...stopIds], focal: true, closed, mayNotStop };
+    return { ...chosen, stopIds: [...stopIds], namesStops: true, closed, mayNotStop };
   }
   if (!routes) return areaReach(scope.mode, areas, atlas);
   const isInPlace = (id) =>

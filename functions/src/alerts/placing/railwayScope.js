@@ -16,12 +16,13 @@ export function createRailwayPlacer(atlas) {
   const network = createRailNetwork(atlas);
   const names = createStationNames(network.stations);
 
-  /** A text's stations as ids, keeping those that its operators serve. */
-  function read(text, allOperators) {
+  /** A text's stations as ids: those that its operators serve, or that a headline spells out. */
+  function read(text, allOperators, { isHeadline } = {}) {
     const { operators, clauses } = readRailProse(text, names, allOperators);
     const codes = codesOf(operators.length > 0 ? operators : allOperators);
-    const served = (places) =>
-      idsOf(places.flatMap(({ stations }) => stations)).filter((id) => network.mayServe(id, codes));
+    const isMeant = ({ id, name }) =>
+      network.mayServe(id, codes) || (isHeadline && names.isUnmistakable(name, text));
+    const served = (places) => idsOf(places.flatMap(({ stations }) => stations).filter(isMeant));
     const all = (...roles) => clauses.flatMap((clause) => roles.flatMap((role) => clause[role]));
     const certain = (places) => served(places.filter(({ isTown }) => !isTown));
     return {
@@ -77,7 +78,7 @@ export function createRailwayPlacer(atlas) {
   }
 
   return function placeRailwayScope({ operators, headline, routes, planned }) {
-    const headlineReading = read(headline, operators);
+    const headlineReading = read(headline, operators, { isHeadline: true });
     const site = siteOf(headlineReading);
     const runs = routes
       .split(/\n+/)
@@ -88,7 +89,7 @@ export function createRailwayPlacer(atlas) {
         : { routeIds: routeIdsOf(affected).filter(Boolean), operatorCodes: codesOf(operators) };
     const lines = operators.map(({ name }) => ({ name, mode: 'rail' }));
     return [
-      { stopIds: site.stopIds, services: servicesOf(site.runs), lines, focal: true },
+      { stopIds: site.stopIds, services: servicesOf(site.runs), lines, namesStops: true },
       // Works far down the line matter to a station's own riders, but not to all of its town.
       {
         stopIds: stopIdsOf(runs),

@@ -34,6 +34,14 @@ export function createStationNames(stations) {
       const qualified = namesakes?.filter(({ name }) => name.includes('(') && text.includes(name));
       return qualified?.length > 0 ? qualified : namesakes;
     },
+
+    /** "Newport" or "Victoria" could be another place, but "Manchester Piccadilly" could not. */
+    isUnmistakable(name, text) {
+      const words = wordsOf(name);
+      const isInFull = keyOf(wordsOf(text)).includes(keyOf(words));
+      return isInFull && words.length > 1 && byKey.get(keyOf(words)).length === 1;
+    },
+
     inTown: (key) => byTown.get(key) ?? [],
   };
 }

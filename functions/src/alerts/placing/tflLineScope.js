@@ -1,5 +1,5 @@
 import { greatest, mean } from 'd3-array';
-import { colourOf } from '../../live/london/tflNetwork.js';
+import { colourOf, untimetabledRouteId } from '../../live/london/tflNetwork.js';
 import { isTflStop, ONE_LINE_NETWORKS } from '../../timetable/stopKinds.js';
 import { lineKey } from '../wording.js';
 import { idsOf, stopIdsOf } from './reach.js';
@@ -33,12 +33,13 @@ export function placeTflLineScope(scope, { atlas }) {
     : stopIdsOf(routes);
   const stopIds =
     stops.length > 0 ? idsOf(stops.map((stop) => atlas.stop(stop.id) ?? stop)) : wholeLine;
+  const routeIds = routes.length > 0 ? idsOf(routes) : [untimetabledRouteId(scope.lineId)];
   return {
     stopIds,
-    focal: stops.length > 0,
-    services: { routeIds: idsOf(routes), lineKeys: [lineKey(name)], mode: network && mode },
+    namesStops: stops.length > 0,
+    services: { routeIds, lineKeys: [lineKey(name)], mode: network && mode },
     lines: [{ name, mode, colour: routes[0]?.colour ?? colourOf(scope.lineId) }],
     // No timetable says where this line runs, so only a board's live rows can place it.
-    roaming: stopIds.length === 0 ? modeName : undefined,
+    untimetabledMode: stopIds.length === 0 ? modeName : undefined,
   };
 }

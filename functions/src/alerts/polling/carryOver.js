@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { group } from 'd3-array';
+import { digestOf } from '../../store/digest.js';
 import { MINUTE } from '../../time/london.js';
 import { periodAt } from '../periods.js';
-import { digestOf } from '../wording.js';
 
 // Trouble that clears and comes back within this time is the same trouble.
 const RELAPSE = 30 * MINUTE;

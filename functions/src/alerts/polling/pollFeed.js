@@ -1,16 +1,16 @@
+import { backOffBy } from '../../feeds/backOff.js';
 import { FeedError } from '../../feeds/download.js';
+import { digestOf } from '../../store/digest.js';
 import { DAY, MINUTE } from '../../time/london.js';
 import { describeSkips } from '../notice.js';
-import { digestOf } from '../wording.js';
 import { learnAuthorAreas } from './authorAreas.js';
 import { carryOver } from './carryOver.js';
 import { downloadBodies, readBodies, SOURCES } from './sources.js';
 
 // Runs start a few seconds either side of their minute.
 const SLACK = 15;
-// Minutes to wait after each failure in a row. 0 is the next run.
-const BACK_OFF = [0, 0, 2, 2, 4];
-const LONGEST_WAIT = 15 * MINUTE;
+// A wait of 0 is until the next run.
+const waitAfter = backOffBy([0, 0, 2 * MINUTE, 2 * MINUTE, 4 * MINUTE], 15 * MINUTE);
 // The producer stamps every export, so a file that stays the same this long has been abandoned.
 const FROZEN_AFTER = DAY;
 
@@ -59,10 +59,6 @@ export async function pollFeed(parts, state = {}, now) {
   } catch (error) {
     log.warn('An alert feed failed', { feed: feed.name, error: error.message });
     const failures = (state.failures ?? 0) + 1;
-    const wait = Math.max(
-      (BACK_OFF[failures - 1] ?? BACK_OFF.at(-1)) * MINUTE,
-      error.retryAfter ?? 0,
-    );
-    return { ...state, failures, dueAt: now + Math.min(wait, LONGEST_WAIT) };
+    return { ...state, failures, dueAt: now + waitAfter(failures, error.retryAfter) };
   }
 }

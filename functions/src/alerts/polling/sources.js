@@ -1,8 +1,9 @@
 import { download, FeedError } from '../../feeds/download.js';
 import { readIncidents } from '../../feeds/railIncidents.js';
 import { readSituations } from '../../feeds/siriSx.js';
-import { readLineStatuses, TFL_MODES } from '../../feeds/tflStatus.js';
-import { readStopDisruptions } from '../../feeds/tflStatusOfStops.js';
+import { TFL_MODES } from '../../feeds/tflModes.js';
+import { readLineStatuses } from '../../feeds/tflStatus.js';
+import { readStopDisruptions } from '../../feeds/tflStopDisruptions.js';
 import { withZip } from '../../feeds/zip.js';
 import { MINUTE } from '../../time/london.js';
 
@@ -17,9 +18,10 @@ function readZippedSituations(bytes) {
   });
 }
 
+const MODE_NAMES = [...TFL_MODES.keys()];
 // With detail, every bus notice would bring each of its routes' stops, twice.
 const STATUS_CALLS = [
-  { modes: TFL_MODES.filter((mode) => mode !== 'bus'), detail: true },
+  { modes: MODE_NAMES.filter((mode) => mode !== 'bus'), detail: true },
   { modes: ['bus'], detail: false },
 ];
 
@@ -37,13 +39,15 @@ export const SOURCES = {
   tflStopDisruptions: {
     calls: [
       {
-        path: `/StopPoint/Mode/${TFL_MODES.join()}/Disruption`,
+        path: `/StopPoint/Mode/${MODE_NAMES.join()}/Disruption`,
         params: { includeRouteBlockedStops: true },
       },
     ],
     read: readStopDisruptions,
   },
 };
+
+export const configuredSources = (feeds) => Object.keys(SOURCES).filter((name) => feeds[name]);
 
 export const downloadBodies = (feed) =>
   Promise.all(SOURCES[feed.name].calls.map((call) => download(feed, { ...LIMITS, ...call })));

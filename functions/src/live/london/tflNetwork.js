@@ -46,12 +46,14 @@ export const isKnownLine = (lineId) => Object.hasOwn(COLOURS, lineId);
 /** The bus timetable, which also holds the Tube, gives no colours. */
 export const colourOf = (lineId) => (isKnownLine(lineId) ? COLOURS[lineId] : undefined);
 
+export const untimetabledRouteId = (lineId) => `tfl-${lineId}`;
+
 /** A row's or trip's route fields for a prediction, from the stop's timetabled `routes` if it can. */
 export function routeOf(prediction, routes) {
   const { lineId, lineName, mode, stopId, headsign } = prediction;
   const route = routes.find((one) => timetabledLine(one, stopId) === lineId);
   return {
-    routeId: route?.id ?? `tfl-${lineId}`,
+    routeId: route?.id ?? untimetabledRouteId(lineId),
     routeShortName: route?.shortName ?? lineName,
     mode,
     colour: route?.colour ?? colourOf(lineId),

@@ -1,5 +1,5 @@
-import { decodePack, encodePack, partPaths, readParts, writeParts } from '../store/packs.js';
-import { digestOf } from './wording.js';
+import { digestOf } from './digest.js';
+import { decodePack, encodePack, partPaths, readParts, writeParts } from './packs.js';
 
 /**
  * Keeps values of any size in a collection, each under the digest of its content. A `pack`, which

@@ -6,7 +6,7 @@ const MAX_DRAWN_STOPS = 200;
 
 /** The most particular stops that an alert has: those not served, else those named, else all. */
 function drawnStopsOf({ reaches }) {
-  const tiers = [(reach) => reach.mayNotStop, (reach) => reach.focal, () => true];
+  const tiers = [(reach) => reach.mayNotStop, (reach) => reach.namesStops, () => true];
   const stops = tiers
     .map((isInTier) => reaches.filter(isInTier).flatMap((reach) => reach.stopIds))
     .find((found) => found.length > 0);

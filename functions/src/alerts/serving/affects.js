@@ -1,4 +1,4 @@
-import { lineKey } from './wording.js';
+import { lineKey } from '../wording.js';
 
 function isNamedIn(wording, { routeShortName, operatorName, headsign = '' }) {
   // Half the trains at a station may be bound for the same London terminus.

@@ -1,8 +1,9 @@
 import { ascending, group, min } from 'd3-array';
-import { toIso } from '../time/london.js';
-import { uniqueBy } from './mergeRepeats.js';
-import { endOf, isListed, periodAt } from './periods.js';
-import { rankOf } from './severity.js';
+import { toIso } from '../../time/london.js';
+import { endOf, isListed, periodAt } from '../periods.js';
+import { badgesOf, idsOf } from '../placing/reach.js';
+import { rankOf } from '../severity.js';
+import { unique } from '../unique.js';
 
 const MAX_LISTED = 50;
 const MAX_PERIODS = 60;
@@ -13,8 +14,8 @@ const isoPeriod = ({ from, to }) => ({ from: toIso(from), to: to && toIso(to) })
 /** A title may not say where it is: "The lift is out of order". */
 function stopNamesOf(alert) {
   const named = alert.drawnStops().filter(({ id, name }) => name !== id);
-  const names = [...new Set(named.map(({ name }) => name))];
-  const isLocal = alert.reaches.some((reach) => reach.focal) && [1, 2].includes(names.length);
+  const names = unique(named.map(({ name }) => name));
+  const isLocal = alert.reaches.some((reach) => reach.namesStops) && [1, 2].includes(names.length);
   return isLocal ? names : undefined;
 }
 
@@ -24,10 +25,7 @@ function describe(alert, period) {
     .filter((other) => endOf(other) > period.from)
     .slice(0, MAX_PERIODS)
     .map(isoPeriod);
-  const lines = uniqueBy(
-    reaches.flatMap((reach) => reach.lines ?? []),
-    ({ name }) => name,
-  );
+  const routeIds = unique(reaches.flatMap((reach) => reach.services?.routeIds ?? []));
   return {
     id: alert.ids[0],
     severity: alert.severity,
@@ -35,16 +33,10 @@ function describe(alert, period) {
     description: alert.description,
     advice: alert.advice,
     links: alert.links,
-    routeIds: [...new Set(reaches.flatMap((reach) => reach.services?.routeIds ?? []))].slice(
-      0,
-      MAX_LISTED,
-    ),
-    stopIds: alert
-      .drawnStops()
-      .slice(0, MAX_LISTED)
-      .map(({ id }) => id),
+    routeIds: routeIds.slice(0, MAX_LISTED),
+    stopIds: idsOf(alert.drawnStops()).slice(0, MAX_LISTED),
     stopNames: stopNamesOf(alert),
-    lines: lines.sort((a, b) => byName(a.name, b.name)),
+    lines: badgesOf(reaches).sort((a, b) => byName(a.name, b.name)),
     activeFrom: periods[0].from,
     activeTo: periods[0].to,
     periods,
@@ -66,8 +58,9 @@ export function alertAnswer(alert, now) {
 }
 
 /** Of two equally bad alerts, the one about this very place comes before one along its lines. */
-const directnessOf = ({ reach }) => (reach.mayNotStop ? 0 : reach.focal ? 1 : 2);
+const directnessOf = ({ reach }) => (reach.mayNotStop ? 0 : reach.namesStops ? 1 : 2);
 
+/** The values that order a list, weightiest first. */
 function standingOf([alert, hits], now) {
   const { from } = periodAt(alert, now);
   const directness = min(hits, directnessOf);
@@ -91,7 +84,7 @@ function answerFor([alert, hits], now) {
   const asked = hits.flatMap((hit) => hit.stopId ?? []);
   return {
     ...answer,
-    stopIds: [...new Set([...asked, ...answer.stopIds])],
+    stopIds: unique([...asked, ...answer.stopIds]),
     // Only where it was asked about: the closed stop may be miles along the line.
     stopClosed: hits.some(({ reach }) => reach.closed) || undefined,
   };

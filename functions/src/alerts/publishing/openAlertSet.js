@@ -1,7 +1,7 @@
 import { bisectLeft, cumsum, min } from 'd3-array';
-import { rulerAt } from '../geo/distance.js';
+import { rulerAt } from '../../geo/distance.js';
+import { localAreaOf } from '../../timetable/stopKinds.js';
 import { DEGREE } from './packAlertSet.js';
-import { localAreaOf } from '../timetable/stopKinds.js';
 
 const NO_ALERTS = {
   stops: { id: [], lat: [], lon: [], mode: [], name: [], indicator: [] },
@@ -68,7 +68,7 @@ export function openAlertSet({ stops, alerts: packed } = NO_ALERTS) {
     hitsAt,
     hitsInArea,
     within,
-    roamingHits: hits.filter(({ reach }) => reach.roaming),
+    untimetabledHits: hits.filter(({ reach }) => reach.untimetabledMode),
     find: (id) => byId.get(id),
     stopIdsOf: (reach) => Array.from(reach.stops, (index) => stops.id[index]),
   };

@@ -1,10 +1,8 @@
 import { ascending, group, max, min } from 'd3-array';
-import { idOf } from './notice.js';
-import { tidyPeriods } from './periods.js';
-import { rankOf, worseOf } from './severity.js';
-
-const unique = (values) => [...new Set(values)];
-export const uniqueBy = (items, keyOf) => [...group(items, keyOf).values()].map(([first]) => first);
+import { idOf } from '../notice.js';
+import { tidyPeriods } from '../periods.js';
+import { rankOf, worseOf } from '../severity.js';
+import { unique, uniqueBy } from '../unique.js';
 
 const gistOf = ({ source, gist, title, description }) =>
   `${source} ${gist ?? title + description}`.toLowerCase().replace(/[^\p{L}\d]/gu, '');
@@ -37,13 +35,13 @@ function merge(alerts) {
 }
 
 /** Whether a station's message only points at this incident, and rates it no worse. */
-export const isTrailerFor = (incident, message) =>
+export const isSignpostedBy = (incident, message) =>
   Boolean(message.aboutPage) &&
   incident.page === message.aboutPage &&
   rankOf(incident.severity) >= rankOf(message.severity);
 
 /** Shows the incident in the message's place, at the message's stations too. */
-export const withTrailer = (incident, message) => ({
+const withSignpost = (incident, message) => ({
   ...incident,
   ids: unique([...incident.ids, ...message.ids]),
   reaches: [...incident.reaches, ...message.reaches],
@@ -61,8 +59,8 @@ export function mergeRepeats(notices) {
 
   const messages = alerts.filter((alert) => alert.aboutPage);
   return alerts
-    .filter((alert) => !alert.aboutPage || !alerts.some((other) => isTrailerFor(other, alert)))
+    .filter((alert) => !alert.aboutPage || !alerts.some((other) => isSignpostedBy(other, alert)))
     .map((alert) =>
-      messages.filter((message) => isTrailerFor(alert, message)).reduce(withTrailer, alert),
+      messages.filter((message) => isSignpostedBy(alert, message)).reduce(withSignpost, alert),
     );
 }

@@ -1,5 +1,5 @@
 import { makeNotice, readPeriod } from '../alerts/notice.js';
-import { headlineOf, readTflList, readTflText, TFL } from './tflStatus.js';
+import { headlineOf, readTflList, readTflText, TFL } from './tflNotices.js';
 
 // On a sign this heading has a line to itself, and so no full stop.
 const CLOSED_HEADING = /^Bus Stop Closed\.? ?(?=[A-Z]|$)/;

@@ -1,9 +1,9 @@
-import { cachedRead } from '../store/cachedRead.js';
-import { alertShelf, NEVER_POLLED, readAlertStatus } from './alertStatus.js';
-import { checksAt } from './coverage.js';
-import { openAlertSet } from './openAlertSet.js';
-import { isRailStation } from '../timetable/stopKinds.js';
-import { messageHits, roamingHits } from './stopHits.js';
+import { cachedRead } from '../../store/cachedRead.js';
+import { isRailStation } from '../../timetable/stopKinds.js';
+import { alertShelf, NEVER_POLLED, readAlertStatus } from '../alertStatus.js';
+import { checksAt } from '../coverage.js';
+import { openAlertSet } from '../publishing/openAlertSet.js';
+import { messageHits, hitsFromRows } from './stopHits.js';
 
 const REFRESH_SECONDS = 20;
 
@@ -32,7 +32,7 @@ export function createAlertReader({ store, clock, feeds, log, stationMessages })
   }
 
   /**
-   * One stop's `hits` and `checks`. `roaming` gives further hits, from its departures. At a station,
+   * One stop's `hits` and `checks`. `hitsFrom` gives further hits, from its departures. At a station,
    * the `messages` on its board take the place of the `outdated` ones that were published.
    */
   async function lookAt({ stop, now, cachedOnly }) {
@@ -47,7 +47,7 @@ export function createAlertReader({ store, clock, feeds, log, stationMessages })
       hits: seen ? [...published.filter((hit) => !outdated.includes(hit)), ...messages] : published,
       outdated,
       messages,
-      roaming: (rows) => roamingHits(set, stop, rows),
+      hitsFrom: (rows) => hitsFromRows(set, stop, rows),
       checks: checksAt(stop, { feeds, status, now, messagesCheckedAt }),
       messagesCheckedAt,
     };

@@ -1,10 +1,10 @@
 import { group, least } from 'd3-array';
+import { isRailStation, isTflStop, localAreaOf } from '../../timetable/stopKinds.js';
+import { coverageOf } from '../coverage.js';
+import { periodAt } from '../periods.js';
+import { MESSAGES_DUE_AFTER } from '../stationMessages.js';
 import { alertAnswer, listAlerts } from './alertAnswer.js';
-import { coverageOf } from './coverage.js';
-import { periodAt } from './periods.js';
-import { MESSAGES_DUE_AFTER } from './stationMessages.js';
-import { isRailStation, isTflStop, localAreaOf } from '../timetable/stopKinds.js';
-import { roamingHits } from './stopHits.js';
+import { hitsFromRows } from './stopHits.js';
 
 // Each may cost a call to Darwin or TfL.
 const MAX_BOARDS_READ = 8;
@@ -16,12 +16,12 @@ const isBusStop = ({ id }) => !id.startsWith('9');
 /** The Alerts tab's lists, with what is known of their feeds, and one alert in full. */
 export function createAlertLists({ alerts: { reader }, boards, feeds }) {
   /** Station messages come only with a board, as do the lines of a stop that has no timetable. */
-  async function lookClosely(stops, { timetable, now }) {
+  async function lookWithBoards(stops, { timetable, now }) {
     const { set } = await reader.current();
     const needsBoard = (stop, { messagesCheckedAt = 0 }) =>
       isRailStation(stop.id)
         ? feeds.railBoards && now - messagesCheckedAt >= MESSAGES_DUE_AFTER
-        : set.roamingHits.length > 0 && isTflStop(stop) && stop.routeIds.length === 0;
+        : set.untimetabledHits.length > 0 && isTflStop(stop) && stop.routeIds.length === 0;
     let boardsLeft = MAX_BOARDS_READ;
 
     return Promise.all(
@@ -47,9 +47,9 @@ export function createAlertLists({ alerts: { reader }, boards, feeds }) {
     // The feed may speak of a stop that the timetable has dropped, as it does of a closed one.
     const stopOf = async (id) =>
       (await timetable?.stop(id)) ?? { id, mode: isRailStation(id) ? 'rail' : 'metro' };
-    const looks = await lookClosely(await Promise.all(stopIds.map(stopOf)), { timetable, now });
-    const hits = looks.flatMap(({ stop, hits: placed, roaming, departures = [] }) =>
-      [...placed, ...roaming(departures)].map((hit) => ({ ...hit, stopId: stop.id })),
+    const looks = await lookWithBoards(await Promise.all(stopIds.map(stopOf)), { timetable, now });
+    const hits = looks.flatMap(({ stop, hits: placed, hitsFrom, departures = [] }) =>
+      [...placed, ...hitsFrom(departures)].map((hit) => ({ ...hit, stopId: stop.id })),
     );
     return answer(hits, looks, now);
   }
@@ -66,7 +66,7 @@ export function createAlertLists({ alerts: { reader }, boards, feeds }) {
     // The nearest stop of each mode stands for the mode.
     const stations = near.stops.filter((stop) => !isBusStop(stop));
     const standIns = [busStops, ...group(stations, ({ mode }) => mode).values()].flatMap(nearest);
-    const looks = await lookClosely(await Promise.all(standIns.map(timetabled)), {
+    const looks = await lookWithBoards(await Promise.all(standIns.map(timetabled)), {
       timetable,
       now,
     });
@@ -77,10 +77,10 @@ export function createAlertLists({ alerts: { reader }, boards, feeds }) {
       ...near.hits.filter(({ reach }) => !reach.remote && !outdated.includes(reach)),
       ...[...new Set(inCircle.map(({ id }) => localAreaOf(id)))].flatMap(set.hitsInArea),
       ...looks.flatMap((look) => look.messages),
-      ...stations.flatMap((station) => roamingHits(set, station, [])),
+      ...stations.flatMap((station) => hitsFromRows(set, station, [])),
     ];
     // Where no stop is known, a bus feed that has never been read still counts as failed.
-    const nowhere = looks.length > 0 ? [] : await lookClosely([{ id: '' }], { timetable, now });
+    const nowhere = looks.length > 0 ? [] : await lookWithBoards([{ id: '' }], { timetable, now });
     return answer(hits, [...looks, ...nowhere], now);
   }
 
