@@ -22,12 +22,5 @@ function connect() {
   };
 }
 
-export const {
-  api,
-  finder,
-  planner,
-  importTimetable,
-  importPlaces,
-  pollBusesForAMinute,
-  pollAlerts,
-} = defineFunctions({ connect, secrets: [keysSecret] });
+export const { api, finder, planner, importTimetable, importPlaces, pollBuses, pollAlerts } =
+  defineFunctions({ connect, secrets: [keysSecret] });

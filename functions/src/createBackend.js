@@ -20,6 +20,7 @@ import { createSearch } from './search/createSearch.js';
 import { importPlaces } from './search/importPlaces.js';
 import { createTimetables } from './timetable/createTimetables.js';
 import { importTimetable } from './timetable/importTimetable.js';
+import { requireEverySource } from './timetable/requireEverySource.js';
 
 /** Wires the three HTTP apps and the jobs to what an entry point hands in. Nothing loads yet. */
 export function createBackend({ pushSender, callsPerMinute = CALLS_PER_MINUTE, ...outside }) {
@@ -52,6 +53,7 @@ export function createBackend({ pushSender, callsPerMinute = CALLS_PER_MINUTE, .
     planner: serve('planner', [planRoutes({ ...parts, planner: createPlanner(parts) })]),
     jobs: {
       importTimetable: () => importTimetable(parts),
+      importEverySource: () => importTimetable(parts).then(requireEverySource),
       importPlaces: () => importPlaces(parts),
       pollBuses: busPoller.pollOnce,
       pollBusesForAMinute: busPoller.runMinute,

@@ -20,10 +20,10 @@ export function defineFunctions({ connect, secrets = [] }) {
         backend()[name](request, response),
       ),
     ]),
-    ...Object.entries(SCHEDULED_FUNCTIONS).map(([name, options]) => [
+    ...Object.entries(SCHEDULED_FUNCTIONS).map(([name, { job = name, ...options }]) => [
       name,
       onSchedule({ ...common, ...options, timeZone: LONDON, maxInstances: 1 }, async () => {
-        await backend().jobs[name]();
+        await backend().jobs[job]();
       }),
     ]),
   ]);

@@ -8,10 +8,21 @@ export const HTTP_FUNCTIONS = {
   planner: { memory: '2GiB', timeoutSeconds: 20, concurrency: 4, maxInstances: 20 },
 };
 
-// The bus timetable is exported at about 03:00, and the rail one from 05:00 UTC.
+// Each runs the backend's job of its own name, or `job`. The bus timetable is exported at about 03:00.
 export const SCHEDULED_FUNCTIONS = {
-  importTimetable: { schedule: '15 4 * * *', memory: '8GiB', timeoutSeconds: 1800, retryCount: 2 },
+  importTimetable: {
+    job: 'importEverySource',
+    schedule: '15 4 * * *',
+    memory: '8GiB',
+    timeoutSeconds: 1800,
+    retryCount: 2,
+  },
   importPlaces: { schedule: '0 5 * * *', memory: '4GiB', timeoutSeconds: 1800, retryCount: 1 },
-  pollBusesForAMinute: { schedule: '* * * * *', memory: '2GiB', timeoutSeconds: 90 },
+  pollBuses: {
+    job: 'pollBusesForAMinute',
+    schedule: '* * * * *',
+    memory: '2GiB',
+    timeoutSeconds: 90,
+  },
   pollAlerts: { schedule: '* * * * *', memory: '1GiB', timeoutSeconds: 300 },
 };
