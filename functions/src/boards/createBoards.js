@@ -1,6 +1,5 @@
 import { HOUR } from '../time/london.js';
 import { findNextDeparture } from './nextDeparture.js';
-import { findOppositeStop } from './oppositeStop.js';
 import { byLeavingTime, firstOfEachRoute, linesOf, nameNextOfLine } from './rows.js';
 
 const BOARD_WINDOW = 2 * HOUR;
@@ -57,7 +56,7 @@ export function createBoards({ liveSources, alerts }) {
         lines: linesOf(live.departures),
         callingPoints: live.callingPoints,
         next: await nextIfEmpty(rows, { ...request, isWanted }),
-        opposite: await findOppositeStop(timetable, stop),
+        opposite: await timetable.oppositeOf(stop.id),
       };
     },
 

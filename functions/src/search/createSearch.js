@@ -52,9 +52,11 @@ export function createSearch({ store, clock }) {
   // Perth and Boston are British first. A street or hamlet called Paris is not what was meant.
   async function isAbroad(words, matches, served) {
     const isForeign = await (foreignPlaces ??= loadForeignPlaces());
-    if (matches.length === 0) return [1, 2, words.length].some((n) => isForeign(words.slice(0, n)));
-    if (!isForeign(words)) return false;
-    const { asTyped } = findByName(served, words, { limit: MAX_RESULTS });
+    // When nothing matches, the first words may still name it: "Belfast City Airport".
+    const lengths = matches.length > 0 ? [words.length] : [words.length, 2, 1];
+    const name = lengths.map((length) => words.slice(0, length)).find(isForeign);
+    if (!name) return false;
+    const { asTyped } = findByName(served, name, { limit: MAX_RESULTS });
     return !asTyped.some(({ wholeName, result }) => wholeName && isTownOrStation(result));
   }
 

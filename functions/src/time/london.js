@@ -21,9 +21,13 @@ export const serviceDayStart = (day) => day * DAY - offsetAt(day * DAY + 12 * HO
 
 export const dayToDate = (day) => new Date(day * DAY * 1000).toISOString().slice(0, 10);
 
+const daysByDate = new LRUCache({
+  max: 1024,
+  memoMethod: (date) => Math.floor(DateTime.fromISO(date, { zone: 'utc' }).toSeconds() / DAY),
+});
+
 /** Takes 2027-01-08 or 20270108; NaN for anything that is not a date. */
-export const dateToDay = (date) =>
-  Math.floor(DateTime.fromISO(date, { zone: 'utc' }).toSeconds() / DAY);
+export const dateToDay = (date) => daysByDate.memo(date);
 
 const isoMinutes = new LRUCache({
   max: 4096,

@@ -159,6 +159,7 @@ test('search on the real national files', needsShared, async (t) => {
 
   await t.test('stations lead, by name, code or what their town calls them', async () => {
     assert.deepEqual((await world.ids('leeds')).slice(0, 2), ['910GLEEDS', 'E0057974']);
+    assert.equal((await world.ask('dublin suffolk')).status, 200);
     assert.equal((await world.ids('LDS'))[0], '910GLEEDS');
     assert.equal((await world.ids('lds'))[0], '910GLEEDS');
     assert.equal((await world.ids('kings cross'))[0], '910GKNGX');

@@ -1,3 +1,0 @@
-export async function findOppositeStop(timetable, stop) {
-  return timetable.oppositeOf?.(stop.id);
-}
