@@ -37,7 +37,8 @@ async function* wholeLines(stream, name) {
 
 /** A row whose quotes do not pair up is null, and does not swallow the rows after it. */
 function parseLines(text, delimiter) {
-  const tidy = text.includes('"') ? text.replace(SPACED_QUOTES, '$1') : text;
+  const tidy =
+    text.includes(' "') || text.includes('" ') ? text.replace(SPACED_QUOTES, '$1') : text;
   let parsed;
   Papa.parse(tidy, { delimiter, newline: '\n', chunk: (results) => (parsed = results) });
   const { data, errors } = parsed;
@@ -98,8 +99,7 @@ export async function eachCsvRecord(stream, table, onRecord) {
       if (reason) skipped?.add(`${name} row ${rowsBefore + index + 1}`, reason);
     }
     rowsBefore += rows.length;
-    // A spent parser holds its rows until a full collection, so they would all be moved to the old
-    // heap.
+    // Otherwise the spent parser keeps its rows alive until a full garbage collection.
     rows.length = 0;
   }
 }

@@ -1,6 +1,7 @@
 import { group, median } from 'd3-array';
 import { inBritain } from '../geo/coverage.js';
 import { gridToLatLon } from '../geo/nationalGrid.js';
+import { createLabels } from '../timetable/packs/columns.js';
 import { eachCsvRecord } from './csv.js';
 import { parsePosition } from './gtfs/fields.js';
 
@@ -38,9 +39,7 @@ function positionOf(latitude, longitude, easting, northing) {
 const STRAY_DEGREES = 0.2;
 const NEIGHBOUR_DEGREES = 0.05;
 
-/**
- * A longitude that has lost its sign mirrors its locality across the meridian, often out to sea.
- */
+/** A longitude that has lost its sign mirrors its locality across the meridian. */
 function restoreLostSigns(stops) {
   const nearMeridian = stops.filter((stop) => stop.locality && Math.abs(stop.lon) < 2);
   const localities = group(nearMeridian, (stop) => stop.id.slice(0, 3) + stop.locality);
@@ -56,6 +55,9 @@ function restoreLostSigns(stops) {
 /** The register's stops, bays, stations and platforms. Closed ones have `open` false. */
 export async function readNaptan(stream, skipped) {
   const stops = [];
+  // Names repeat, and each copy would keep its piece of the file in memory.
+  const labels = createLabels();
+  const shared = (text) => labels.values[labels.of(text)];
   await eachCsvRecord(stream, { ...COLUMNS, skipped }, (values) => {
     const [id, name, type, status, code, indicator, street, bearing, ...place] = values;
     const [locality, parentLocality, ...coordinates] = place;
@@ -63,21 +65,22 @@ export async function readNaptan(stream, skipped) {
     const { kind, mode } = STOP_TYPES.get(type.toUpperCase()) ?? {};
     if (!kind) return undefined;
     const position = positionOf(...coordinates);
-    if (!position) return `${id} has no position`;
+    const open = /^(act|$)/i.test(status);
+    if (!position) return open ? `${id} has no position` : undefined;
     stops.push({
       id: id.toUpperCase(),
-      name,
+      name: shared(name),
       kind,
       mode,
-      open: /^(act|$)/i.test(status),
+      open,
       lat: position.lat,
       lon: position.lon,
       code,
-      indicator,
-      street,
+      indicator: shared(indicator),
+      street: shared(street),
       bearing,
-      locality,
-      parentLocality,
+      locality: shared(locality),
+      parentLocality: shared(parentLocality),
     });
     return undefined;
   });

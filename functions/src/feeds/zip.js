@@ -9,9 +9,7 @@ const STORED = 0;
 // Each chunk is a round trip to another thread, and the default of 16 KiB makes too many.
 const CHUNK_BYTES = 512 * 1024;
 
-/**
- * Passes a file's bytes on, and fails unless they have the size and checksum that were promised.
- */
+/** Passes a file's bytes on, and fails unless they have the promised size and checksum. */
 function verified(entry) {
   const damaged = () => new FeedError(`${entry.fileName} in the zip is damaged`);
   let size = 0;

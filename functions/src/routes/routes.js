@@ -2,9 +2,8 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { badRequest, currentTimetable, notFound, parseInput } from '../middleware/refusals.js';
 import { dateToDay, dayToDate, londonDay, toIso } from '../time/london.js';
+import { DAYS_AHEAD } from '../timetable/serviceDays.js';
 import { latParam, listParam, lonParam, numberParam, recordId, requireBritain } from './inputs.js';
-
-const DAYS_AHEAD = 6;
 
 const nearQuery = z.object({
   near: listParam(z.tuple([latParam, lonParam], { error: 'must be lat,lon' })),
@@ -38,8 +37,8 @@ async function routesAround(timetable, area) {
   for (const { id, name, lat, lon, routeIds } of await timetable.stopsNear(area)) {
     if (routeIds.every((routeId) => found.has(routeId))) continue;
     for (const route of await timetable.routesAt(id)) {
-      if (!found.has(route.id))
-        found.set(route.id, { ...routeAnswer(route), nearestStop: { id, name, lat, lon } });
+      if (found.has(route.id)) continue;
+      found.set(route.id, { ...routeAnswer(route), nearestStop: { id, name, lat, lon } });
     }
   }
   return [...found.values()];

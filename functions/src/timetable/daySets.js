@@ -1,5 +1,4 @@
-// A set of days is a BigInt whose bit 0 is the day `firstDay`. Stored, it is the same bits as
-// bytes.
+// A set of days is a BigInt whose bit 0 is `firstDay`. It is stored as the same bits in bytes.
 const DAY_COUNT = 384;
 const BYTES = DAY_COUNT / 8;
 // Day 4, 5 January 1970, was a Monday.
@@ -21,6 +20,7 @@ export function everyWeekday(firstDay, weekday) {
   return days;
 }
 
+/** The same days, counted from another first day. */
 export const recount = (days, fromFirstDay, toFirstDay) =>
   days >> BigInt(toFirstDay - fromFirstDay);
 

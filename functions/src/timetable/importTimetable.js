@@ -4,10 +4,12 @@ import { MAX_TRIP_DAYS } from '../feeds/gtfs/fields.js';
 import { withLease } from '../store/lease.js';
 import { londonDay } from '../time/london.js';
 import { assembleTimetable } from './import/assembleTimetable.js';
-import { refreshSource, saveEdition, SOURCES } from './import/editions.js';
+import { refreshSource, saveEdition } from './import/editions.js';
+import { SOURCES } from './import/sources.js';
 import { nextVersion, switchVersion } from './import/switchVersion.js';
 import { writeVersion } from './import/writeVersion.js';
 import { openTimetable } from './openTimetable.js';
+import { failuresOf } from './requireEverySource.js';
 import { readPointer } from './storage.js';
 
 // A scheduled function's longest run.
@@ -16,13 +18,12 @@ const LEASE_SECONDS = 1800;
 /** Stops with none of their timetables would tell every rider that nothing is coming. */
 function requireSomethingNew(sources) {
   const { stops, ...timetables } = sources;
-  const failed = Object.entries(sources).filter(([, source]) => source.error);
+  const failures = failuresOf(sources);
   const states = Object.values(timetables);
   const lacksTimetables =
     states.length > 0 && states.every(({ editions }) => editions.length === 0);
-  if (lacksTimetables || failed.length === Object.keys(sources).length) {
-    const causes = failed.map(([name, { error }]) => `${name}: ${error}`);
-    throw new FeedError(`Nothing was imported. ${causes.join('. ')}`);
+  if (lacksTimetables || failures.length === Object.keys(sources).length) {
+    throw new FeedError(`Nothing was imported. ${failures.join('. ')}`);
   }
 }
 
@@ -40,8 +41,9 @@ async function runImport({ store, clock, feeds, log }, names) {
 
   const earlierRoutes = previous ? (await openTimetable(store, previous).catalogue()).routes : [];
   const timetable = assembleTimetable(sources, { firstDay, today, earlierRoutes });
-  if (timetable.listedStops.length === 0)
+  if (timetable.listedStops.length === 0) {
     throw new FeedError('Nothing was imported. No stop is open in Britain');
+  }
   const counts = {
     stops: timetable.listedStops.length,
     routes: timetable.routes.length,
@@ -68,8 +70,6 @@ async function runImport({ store, clock, feeds, log }, names) {
 export async function importTimetable(outside) {
   const names = Object.keys(SOURCES).filter((name) => outside.feeds[name]);
   if (names.length === 0) return null;
-  return (
-    (await withLease(outside, 'timetableImport', LEASE_SECONDS, () => runImport(outside, names))) ??
-    null
-  );
+  const run = () => runImport(outside, names);
+  return (await withLease(outside, 'timetableImport', LEASE_SECONDS, run)) ?? null;
 }

@@ -1,13 +1,11 @@
 import { metresBetween } from '../geo/distance.js';
+import { clamp } from '../numbers.js';
 
 const CELLS_AT_ONCE = 4;
 
-const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 const byDistance = (a, b) => a.distance - b.distance;
 
-/**
- * The stops in a box, nearest to `centre` first. Cells are read outwards until no more can matter.
- */
+/** The stops in a box, nearest to `centre` first. Reads cells outwards while they can matter. */
 export async function nearestStops(
   { cellBounds, cellAt },
   { centre, box, radius = Infinity, limit = Infinity },

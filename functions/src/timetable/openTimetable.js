@@ -1,10 +1,9 @@
-import { LRUCache } from 'lru-cache';
 import { rulerAt } from '../geo/distance.js';
 import { decodePack } from '../store/packs.js';
 import { hashToNumber, lineKeyOf, parseTripId } from './ids.js';
 import { nearestStops } from './nearestStops.js';
+import { once, packCache } from './packCache.js';
 import { listStops, openCatalogue } from './packs/catalogue.js';
-import { bytesHeld } from './packs/columns.js';
 import { cellOfAddress, openDirectory, placeOfAddress } from './packs/directory.js';
 import { openFeedTrips } from './packs/feedTrips.js';
 import { openLines } from './packs/lines.js';
@@ -16,26 +15,6 @@ import { packId, readPack } from './storage.js';
 
 const CELL_CACHE_BYTES = 320e6;
 const LINE_CACHE_BYTES = 80e6;
-
-/** Gives `get(number)`. Callers share one load, and the packs least lately used make room. */
-function packCache(maxSize, read, open) {
-  const cache = new LRUCache({
-    maxSize,
-    ignoreFetchAbort: true,
-    async fetchMethod(number, _stale, { options }) {
-      const pack = await read(number);
-      options.size = bytesHeld(pack);
-      return open(pack);
-    },
-  });
-  return (number) => cache.get(number) ?? cache.fetch(number);
-}
-
-/** Loads when first asked, and again only after a failure. */
-function once(load) {
-  const cache = new LRUCache({ max: 1, fetchMethod: load });
-  return () => cache.fetch('');
-}
 
 /** The version that a pointer names. Its packs are read as questions need them. */
 export function openTimetable(store, { version, importedAt, counts, sources, firstDay, bytes }) {

@@ -1,7 +1,8 @@
+export const failuresOf = (sources) =>
+  Object.entries(sources).flatMap(([name, { error }]) => (error ? `${name}: ${error}` : []));
+
 /** An import publishes the sources that it could read. Failing afterwards gets the rest retried. */
 export function requireEverySource(report) {
-  const failed = Object.entries(report?.sources ?? {}).filter(([, source]) => source.error);
-  if (failed.length > 0) {
-    throw new Error(failed.map(([name, { error }]) => `${name}: ${error}`).join('. '));
-  }
+  const failures = failuresOf(report?.sources ?? {});
+  if (failures.length > 0) throw new Error(failures.join('. '));
 }

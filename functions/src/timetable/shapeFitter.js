@@ -3,6 +3,7 @@ import { pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
 import { detach } from '../feeds/csv.js';
 import { rulerAt } from '../geo/distance.js';
+import { clamp } from '../numbers.js';
 
 const TOLERANCE_METRES = 4;
 const ON_ROUTE_METRES = 150;
@@ -57,7 +58,7 @@ function nearestShare(a, b, point) {
   const dx = b.x - a.x;
   const dy = b.y - a.y;
   const share = ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy || 1);
-  return Math.min(1, Math.max(0, share));
+  return clamp(share, 0, 1);
 }
 
 const pointOn = (a, b, share) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
@@ -71,9 +72,7 @@ function costAt(a, b, share, stop) {
   return onRight ? metres + Math.min(metres, WRONG_SIDE_METRES) : metres;
 }
 
-/**
- * Simplifies between sharp turns, or a road driven there, back and there again would become one.
- */
+/** Keeps sharp turns, or a road driven there, back and there again would become one pass. */
 function simplified(points) {
   const distinct = points.filter(
     (point, index) => index === 0 || gap(point, points[index - 1]) > 0,

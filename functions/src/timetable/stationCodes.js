@@ -1,7 +1,7 @@
 // NaPTAN numbers railway stations 9100…, ferry terminals 9300…, and tram and metro stations 9400….
 // A platform or berth adds a digit to its station's code, and a station's group is 910G… or 940G….
-import { stationName } from './stopNames.js';
 
+export const isStationId = (id) => /^9[14]0G/.test(id);
 export const groupIdOf = (id) => id.replace(/^(9[14]0)0/, '$1G');
 export const memberIdOf = (id) => id.replace(/^(9[14]0)G/, '$10');
 export const stationIdOfPlatform = (id) => groupIdOf(id.replace(/\d$/, ''));
@@ -15,9 +15,3 @@ const SYSTEM_MODES = [
 
 /** The mode of a known tram, metro or subway system, on which the feeds disagree. */
 export const systemModeOf = (id) => SYSTEM_MODES.find(([codes]) => codes.test(id))?.[1];
-
-/** The same for each of the rows that NaPTAN has for one large railway station. */
-export const plainStationName = (name) =>
-  stationName(name)
-    .toLowerCase()
-    .replace(/^london | \(.*\)| (?:low|high) level| loop line/g, '');

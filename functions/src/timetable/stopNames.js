@@ -5,15 +5,15 @@ const COMPASS = {
 };
 // prettier-ignore
 const ABBREVIATIONS = new Map([
-  ['opp', 'opposite'], ['adj', 'adjacent'], ['o/s', 'outside'], ['o\\s', 'outside'], ['os', 'outside'],
-  ['nr', 'near'], ['cnr', 'corner'], ['jcn', 'junction'], ['jct', 'junction'],
-  ['junct', 'junction'], ['h&r', 'hail and ride'],
+  ['opp', 'opposite'], ['op', 'opposite'], ['adj', 'adjacent'], ['nr', 'near'], ['n/r', 'near'],
+  ['o/s', 'outside'], ['o\\s', 'outside'], ['os', 'outside'], ['cnr', 'corner'],
+  ['jcn', 'junction'], ['jct', 'junction'], ['junct', 'junction'], ['h&r', 'hail and ride'],
 ]);
 
 const HEADING = /^(?:(?:stop )?-*> ?([nsew]{1,2})\d?|([nsew]{1,2})[ -]*(?:bound|bnd))$/;
 const LABELLED = /^(stop|stand|bay|stance|platform|gate|berth) ?-? ?\b([a-z]{0,2}\d{0,3}[a-z]?)$/;
 const BARE_LABEL = /^(?:[a-z]|[a-z]{1,2}\d{1,2}|\d{1,2}[a-z]?)$/;
-const SHORT_WORDS = /^(?:at|by|in|on|nr|os)$/;
+const SAYS_NOTHING = /^(?:[^a-z\d]*|at|by|in|on|stop|stand|stances?|bay|del|n\/a|none|\d{4,})\.?$/;
 const STAND = /^(?:Stand|Bay|Stance|Platform|Gate|Berth) (\w+)$/;
 
 const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -26,20 +26,23 @@ export const unshouted = (text) =>
     ? text
     : text.replace(/[A-Z][A-Z'’]+/g, (word) => capitalise(word.toLowerCase()));
 
+/** North-eastbound for NE. */
+export const headingName = (compassPoint) => `${COMPASS[compassPoint.toLowerCase()]}bound`;
+
 /** NaPTAN's thousands of spellings as a few forms: Opposite, Northbound, Stop K, Stand 3. */
 export function tidyIndicator(text) {
   const given = singleSpaced(text.trim());
   const lower = given.toLowerCase();
-  if (!/[a-z\d]/.test(lower) || /^(?:stop|n\/a|none|\d{4,})$/.test(lower)) return undefined;
+  if (SAYS_NOTHING.test(lower)) return undefined;
 
   const compact = lower.replace(/\b(north|south)[ -]?|(east|west)/g, (word) => word[0]);
   const [, arrow, bound] = HEADING.exec(compact) ?? [];
-  if (COMPASS[arrow ?? bound]) return `${COMPASS[arrow ?? bound]}bound`;
+  if (COMPASS[arrow ?? bound]) return headingName(arrow ?? bound);
 
   const [, kind, label] = LABELLED.exec(lower) ?? [];
   if (label) return `${capitalise(kind)} ${label.toUpperCase()}`;
-  if (/^[nsew]b$/.test(lower)) return `${COMPASS[lower[0]]}bound`;
-  if (BARE_LABEL.test(lower) || (/^[A-Z]{2}$/.test(given) && !SHORT_WORDS.test(lower))) {
+  if (/^[nsew]b$/.test(lower)) return headingName(lower[0]);
+  if (BARE_LABEL.test(lower) || (/^[A-Z]{2}$/.test(given) && !ABBREVIATIONS.has(lower))) {
     return `Stop ${given.toUpperCase()}`;
   }
 
@@ -61,6 +64,9 @@ export function splitIndicator(text) {
   return isIndicator ? { name, indicator } : { name: text };
 }
 
+/** Drops an aside that only repeats, as in "Bus Station stand D (Stand D)". */
+export const tidyHeadsign = (text) => singleSpaced(text).replace(/\b([^()]{1,30}) \(\1\)$/i, '$1');
+
 const SYSTEM_ASIDE =
   / ?\((?:[^()]*(?:Metro|Tramway|Trams|Supertram)[^()]*|Rail Station(?: Only)?|DLR)\)$/i;
 const STATION_WORDS =
@@ -69,3 +75,9 @@ const STATION_WORDS =
 /** A station as riders say it: "Bank" for "Bank DLR Station". */
 export const stationName = (text) =>
   unshouted(singleSpaced(text)).replace(SYSTEM_ASIDE, '').replace(STATION_WORDS, '');
+
+/** The same for each of the rows that NaPTAN has for one large railway station. */
+export const plainStationName = (name) =>
+  stationName(name)
+    .toLowerCase()
+    .replace(/^london | \(.*\)| (?:low|high) level| loop line/g, '');

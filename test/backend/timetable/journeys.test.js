@@ -147,13 +147,25 @@ describe('calls', () => {
     assert.deepEqual(await timesOf(t, ['9:00', '9:02', '8:06', '9:08', '9:10']), rest);
   });
 
+  const period = (start, end, headway) => ({
+    trip_id: 'VJ0',
+    start_time: start,
+    end_time: end,
+    headway_secs: headway,
+  });
+
+  it('keeps to the right night a period that is written as times of day', async (t) => {
+    async function saturdayTimes(calls, ...written) {
+      const frequencies = [period(...written, 1800)];
+      const { times } = await buses(t, [{ days: '0000100', calls }], { frequencies });
+      return times('A', '2027-01-16');
+    }
+    assert.deepEqual(await saturdayTimes('A 23:30, B 23:35', '23:30', '00:45'), ['00:00', '00:30']);
+    assert.deepEqual(await saturdayTimes('A 25:00, B 25:05', '01:00', '02:00'), ['01:00', '01:30']);
+    assert.deepEqual(await saturdayTimes('A 10:00, B 10:05', '10:00', '09:55'), []);
+  });
+
   it('repeats a trip through each period, and once where the headway is 0', async (t) => {
-    const period = (start, end, headway) => ({
-      trip_id: 'VJ0',
-      start_time: start,
-      end_time: end,
-      headway_secs: headway,
-    });
     const frequencies = [
       period('07:00:00', '07:30:00', 900),
       period('07:30:00', '08:01:00', 1800),
@@ -190,6 +202,17 @@ describe('journeys published twice', () => {
       }
     }
     assert.deepEqual(feedTrips.find('VJ9'), []);
+  });
+
+  it('lists once a night bus that is filed under both the evening and the morning', async (t) => {
+    const { times } = await buses(t, [
+      { days: '0000011', calls: 'A 00:45, B 00:55' },
+      { days: '0000100', calls: 'A 24:45, B 24:55' },
+      { days: '0000010', calls: 'A 09:00, B 09:10' },
+    ]);
+    assert.deepEqual(await times('A'), []);
+    assert.deepEqual(await times('A', '2027-01-16'), ['00:45', '09:00']);
+    assert.deepEqual(await times('A', '2027-01-17'), ['00:45']);
   });
 
   it('keeps apart other lines, operators and running times, each under its own id', async (t) => {

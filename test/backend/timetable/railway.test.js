@@ -135,6 +135,31 @@ it('lists a train to a place of unknown position, but never sends a rider to 0,0
   assert.equal((await world.timetable.network()).calls.flags[1], 0);
 });
 
+it('carries a rider through where a train divides, on the days that both portions run', async (t) => {
+  const tables = railTables([
+    { calls: 'A 09:00, B 09:10, D 09:40' },
+    { calls: 'B 09:13, C 09:25', days: '0000100' },
+  ]);
+  const [first, second] = tables.trips.map((trip) => trip.trip_id);
+  const junction = { from_stop_id: '9100BRAMPTN10B', to_stop_id: '9100BRAMPTN10B' };
+  tables.transfers = [{ ...junction, from_trip_id: first, to_trip_id: second, transfer_type: 4 }];
+  const world = await imported(t, { railTimetable: tables });
+
+  async function ridesOn(date) {
+    const ends = { from: pointAt(0), to: pointAt(20) };
+    const { body } = await world.post('/plan', { ...ends, departAt: `${date}T08:50` });
+    return body.itineraries.map(({ legs }) => legs.map((leg) => `${leg.fromName}-${leg.toName}`));
+  }
+  assert.deepEqual(await ridesOn(FRIDAY), [['Ashby-Colne']]);
+  assert.deepEqual(await ridesOn('2027-01-16'), []);
+
+  world.setTime(`${FRIDAY}T08:50`);
+  const headsignsAt = async (id) =>
+    (await world.get(`/stops/${id}/departures`)).body.departures.map((row) => row.headsign);
+  assert.deepEqual(await headsignsAt('910GASHBY'), ['Docks Ferry & Colne']);
+  assert.deepEqual(await headsignsAt('910GBRAMPTN'), ['Docks Ferry', 'Colne']);
+});
+
 describe('the real rail feed', needsShared, () => {
   const start = async (t, file, at) =>
     imported(t, { railTimetable: await readShared(`data/rail/${file}`) }, { at });
@@ -145,6 +170,21 @@ describe('the real rail feed', needsShared, () => {
       (await world.calls('910GLEEDS', '2026-08-14')).map((call) => call.routeShortName),
     );
     assert.deepEqual([...badges].sort(), ['CrossCountry', 'LNER', 'Link', 'Northern', 'TPE']);
+  });
+
+  it('in its current layout runs the sleeper through to Aberdeen and back', async (t) => {
+    const world = await start(t, 'gtfs-mini.zip', '2026-08-10T19:30');
+    const ends = await Promise.all(['910GEUSTON', '910GABRDEEN'].map(world.timetable.stop));
+    for (const [from, to] of [ends, ends.toReversed()]) {
+      const { itineraries } = (await world.post('/plan', { from, to })).body;
+      assert.deepEqual(
+        itineraries[0].legs.map((leg) => [leg.fromName, leg.toName]),
+        [[from.name, to.name]],
+      );
+      const { departures } = (await world.get(`/stops/${from.id}/departures`)).body;
+      assert.equal(departures.length, 1);
+    }
+    assert.equal(world.report.sources.railTimetable.skipped.count, 0);
   });
 
   it('in its current layout names every destination of a train until it divides', async (t) => {

@@ -4,7 +4,11 @@ import { range, sort } from 'd3-array';
 import * as fc from 'fast-check';
 import { metresBetween } from '../../../functions/src/geo/distance.js';
 import { createTimetables } from '../../../functions/src/timetable/createTimetables.js';
-import { stationName, tidyIndicator } from '../../../functions/src/timetable/stopNames.js';
+import {
+  stationName,
+  tidyHeadsign,
+  tidyIndicator,
+} from '../../../functions/src/timetable/stopNames.js';
 import { gtfsTables, pointAt, STOPS } from '../../support/gtfs.js';
 import { imported, naptanFile } from './imported.js';
 
@@ -20,15 +24,22 @@ describe('names', () => {
     const spellings = {
       Opposite: ['opp', 'Opp', 'OPPOSITE', 'opp.'], Adjacent: ['adj', 'Adj'], Outside: ['o/s', 'OS'],
       'Outside 12': ['o/s 12'], Near: ['nr', 'NR'], 'Stop K': ['K', 'k', 'stop k', 'Stop  K'],
-      Northbound: ['N-bound', 'N-Bound', 'n bound', 'Northbound', '->N', 'NB'], At: ['at', 'AT'],
+      Northbound: ['N-bound', 'N-Bound', 'n bound', 'Northbound', '->N', 'NB'],
       'South-westbound': ['SW-bound', '->SW', 'southwestbound'], 'Stand 3A': ['STAND 3a'],
       'Stop T10': ['T10'], 'Bay 12': ['bay 12'],
     };
     for (const [tidy, given] of Object.entries(spellings)) {
       for (const text of given) assert.equal(tidyIndicator(text), tidy, text);
     }
-    for (const text of ['', '-', '---', 'Stop', '22001296'])
+    for (const text of ['', '-', '---', 'Stop', '22001296', 'at', 'AT', 'On', 'by', 'IN'])
       assert.equal(tidyIndicator(text), undefined);
+  });
+
+  it('drops only an aside that repeats the headsign', () => {
+    assert.equal(tidyHeadsign('Bus Station stand D (Stand D)'), 'Bus Station stand D');
+    for (const text of ['White Rose Ctr (Stand H)', 'Bradford (D)', 'Newport (Gwent)', 'Stop E']) {
+      assert.equal(tidyHeadsign(text), text);
+    }
   });
 
   it('names stations as riders do', () => {
@@ -69,6 +80,23 @@ describe('the register', () => {
       'NaPTAN row 5: 0100BRP4 has no position',
     ]);
     assert.equal((await world.timetable.network()).trips.count, 0);
+  });
+
+  it('tells apart stops of one name that have no indicator', async (t) => {
+    const rows = [
+      row('450A', 'Shaw Lane', { Indicator: 'on', Bearing: 'N' }),
+      row('450B', 'Shaw Lane', { Bearing: 'sw' }),
+      row('450C', 'Shaw Lane', { Indicator: 'opp', Bearing: 'S' }),
+      row('450D', 'Bus Station', { StopType: 'BCQ', Bearing: 'S' }),
+      row('9400ZZDLBNK', 'Bank DLR Station', { StopType: 'MET' }),
+      row('9400ZZLUBNK', 'Bank Underground Station', { StopType: 'MET' }),
+    ];
+    const { timetable } = await imported(t, { stops: naptanFile(rows) });
+    const stops = await Promise.all(rows.map(({ ATCOCode }) => timetable.stop(ATCOCode)));
+    assert.deepEqual(
+      stops.map((stop) => stop.indicator),
+      ['Northbound', 'South-westbound', 'Opposite', undefined, 'DLR', undefined],
+    );
   });
 
   it('places a stop that has only a grid reference, or has lost the sign of its longitude', async (t) => {
@@ -192,6 +220,11 @@ describe('the register with a timetable', () => {
     });
     assert.equal((await timetable.oppositeOf(STOPS.B.id)).id, 'ACROSS');
     assert.equal(await timetable.oppositeOf(STOPS.A.id), undefined);
+    const named = await Promise.all([STOPS.B.id, 'ACROSS', STOPS.A.id].map(timetable.stop));
+    assert.deepEqual(
+      named.map((stop) => stop.indicator),
+      ['Eastbound', 'Westbound', undefined],
+    );
   });
 });
 

@@ -28,9 +28,7 @@ export const MICRODEGREES = 1e6;
 
 const atGridOrigin = (lat, lon) => Math.abs(lat - 49.766) < 0.01 && Math.abs(lon + 7.557) < 0.01;
 
-/**
- * To the nearest 10 cm. For a place unknown, feeds give blanks, or 0,0 on the globe or the grid.
- */
+/** To the nearest 10 cm. Feeds write an unknown place as blanks, or 0,0 on the globe or grid. */
 export function parsePosition(latitude, longitude) {
   const lat = Math.round(latitude * MICRODEGREES) / MICRODEGREES;
   const lon = Math.round(longitude * MICRODEGREES) / MICRODEGREES;

@@ -12,9 +12,7 @@ const importanceOf = (pattern) => pattern.weeklyRuns + pattern.trips.length / 10
 const squareOf = ({ lat, lon }) =>
   Math.floor(lat * SQUARES_PER_DEGREE) * 100_000 + Math.floor(lon * SQUARES_PER_DEGREE);
 
-/**
- * A large operator has a line 1 in several towns. Patterns that never meet are different routes.
- */
+/** An operator may have a line 1 in several towns. Patterns that never meet are two routes. */
 function connectedGroups(patterns) {
   let groups = [];
   for (const pattern of patterns) {

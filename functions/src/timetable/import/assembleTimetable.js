@@ -6,6 +6,7 @@ import { mergeJourneys } from './mergeJourneys.js';
 import { createStopMerger } from './mergeStops.js';
 import { pairOppositeStops } from './oppositeStops.js';
 
+/** Sets each stop's `routes` and `weeklyCalls`. */
 function noteService(routes) {
   for (const { route, patterns } of routes) {
     for (const { stops, flags, weeklyRuns } of patterns) {
@@ -18,9 +19,7 @@ function noteService(routes) {
   }
 }
 
-/**
- * A stop takes the mode of what calls there, but a station stays one while buses replace trains.
- */
+/** A stop takes the mode of what calls there, unless that is buses in place of trains. */
 function modeOf({ mode, routes, registered }) {
   const isStation = mode !== 'bus' && (registered || routes?.some((route) => route.replacement));
   return !routes || isStation || routes.some((route) => route.mode === mode)

@@ -1,9 +1,10 @@
 import { daysBetween, recount } from '../daySets.js';
 import { lineKey, patternKey } from '../ids.js';
 import { railLineOf } from '../railLines.js';
-import { singleSpaced, stationName } from '../stopNames.js';
-import { earliestDayRunning, endTimeOf } from './editions.js';
 import { systemModeOf } from '../stationCodes.js';
+import { stationName, tidyHeadsign } from '../stopNames.js';
+import { earliestDayRunning } from './editions.js';
+import { endTimeOf } from './sources.js';
 
 const ON_RAILS = new Set(['rail', 'metro', 'subway', 'tram']);
 
@@ -34,7 +35,7 @@ function draftPattern(pattern, places, { routes, offsets }, source) {
       ? railLineOf(feedRoute, stops)
       : busFeedLineOf(feedRoute, stops, pattern.direction);
   const service = { ...feedRoute, ...line, source };
-  const tidy = ON_RAILS.has(service.mode) || source === 'rail' ? stationName : singleSpaced;
+  const tidy = ON_RAILS.has(service.mode) || source === 'rail' ? stationName : tidyHeadsign;
   return {
     key: patternKey(
       service.line,
@@ -106,7 +107,7 @@ export function draftPatterns(editions, source, context) {
         // Each edition numbers its blocks from 1.
         block:
           source === 'bus' && trips.block[trip] ? trips.block[trip] * editions.length + index : 0,
-        uid: source === 'rail' ? schedule.uids[trips.uid[trip]] : '',
+        uid: schedule.uids[trips.uid[trip]],
         feedKey: trips.feedKey[trip],
         mergedFeedKeys: undefined,
         variant: 0,

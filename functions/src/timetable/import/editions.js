@@ -1,59 +1,17 @@
-// An edition is one night's reading of one source. It is stored apart from the timetable built from
-// it, so that it can stand in when its source fails, and supply the trips that began before the
-// next.
-import { max } from 'd3-array';
-import { downloadStream, FeedError, withDownloadedFile } from '../../feeds/download.js';
-import { readGtfs } from '../../feeds/gtfs/readGtfs.js';
-import { readNaptan } from '../../feeds/naptan.js';
+// An edition is one night's reading of one source. It is stored apart from the timetable, to stand
+// in when its source fails and to supply the trips that began before the next edition's first day.
+import { FeedError } from '../../feeds/download.js';
 import { createSkippedRows } from '../../feeds/skippedRows.js';
 import { DAY, HOUR } from '../../time/london.js';
-import { countDays, daysBetween } from '../daySets.js';
 import { fromColumns, toColumns } from '../packs/columns.js';
 import { packId, readPack, writePack } from '../storage.js';
+import { SOURCES } from './sources.js';
 
-const LEAST_SHARE_OF_TRIPS = 0.65;
-const LEAST_SHARE_OF_STOPS = 0.9;
-const LATEST_RUNNING = 3 * HOUR;
+const LONGEST_DELAY = 3 * HOUR;
 
 /** The earliest service day whose run, ending at this time, may have been on the road today. */
 export const earliestDayRunning = (today, endTime) =>
-  today - Math.floor((endTime + LATEST_RUNNING) / DAY);
-
-export const endTimeOf = ({ trips, patterns, offsets }, trip) =>
-  trips.start[trip] +
-  offsets[trips.arrivals[trip] + patterns[trips.pattern[trip]].stops.length - 1];
-
-function weekOfService({ services, trips, patterns, firstDay }, fromDay) {
-  const week = daysBetween(firstDay, fromDay, fromDay + 6);
-  const runs = services.map((days) => countDays(days & week));
-  const size = { trips: 0, calls: 0 };
-  trips.service.forEach((service, trip) => {
-    size.trips += runs[service];
-    size.calls += runs[service] * patterns[trips.pattern[trip]].stops.length;
-  });
-  return size;
-}
-
-const timetableSource = (limits) => ({
-  read: (feed, options) => withDownloadedFile(feed, limits, (file) => readGtfs(file, options)),
-  isEmpty: ({ patterns }) => patterns.length === 0,
-  sizeOf: weekOfService,
-  leastShare: LEAST_SHARE_OF_TRIPS,
-  lastEndOf: (schedule) => max(schedule.trips.start.keys(), (trip) => endTimeOf(schedule, trip)),
-});
-
-// The time-outs together leave half of the function's 1,800 s for the work itself.
-export const SOURCES = {
-  busTimetable: timetableSource({ timeoutSeconds: 600, maxBytes: 3e9 }),
-  railTimetable: timetableSource({ timeoutSeconds: 120, maxBytes: 300e6 }),
-  stops: {
-    read: (feed, { skipped }) =>
-      readNaptan(downloadStream(feed, { timeoutSeconds: 180, maxBytes: 400e6 }), skipped),
-    isEmpty: ({ stops }) => stops.length === 0,
-    sizeOf: ({ stops }) => ({ stops: stops.length }),
-    leastShare: LEAST_SHARE_OF_STOPS,
-  },
-};
+  today - Math.floor((endTime + LONGEST_DELAY) / DAY);
 
 async function loadEdition(store, { id, parts }) {
   const { stops, services, ...rest } = await readPack(store, id, parts);

@@ -1,32 +1,38 @@
 import { group, sort, sum } from 'd3-array';
+import { DAY } from '../../time/london.js';
 import { PICKS_UP } from '../callFlags.js';
+
+// One publisher's 24:45 on Friday is another's 00:45 on Saturday.
+const timeOfDay = (trip) => trip.start % DAY;
+
+/** The service days on which `trip` would leave together with `other`. */
+const daysAlongside = (trip, other) =>
+  other.calendar.days << BigInt((other.start - trip.start) / DAY);
 
 /** Orders trips over the same stops by their departures, first stop first; 0 for the same times. */
 function compareTimes(a, b) {
-  if (a.trip.start !== b.trip.start) return a.trip.start - b.trip.start;
-  for (let seq = 1; seq < a.pattern.stops.length; seq++) {
-    const gap =
-      a.pattern.offsets[a.trip.departures + seq] - b.pattern.offsets[b.trip.departures + seq];
-    if (gap !== 0) return gap;
+  let gap = timeOfDay(a.trip) - timeOfDay(b.trip);
+  for (let seq = 1; gap === 0 && seq < a.pattern.stops.length; seq++) {
+    gap = a.pattern.offsets[a.trip.departures + seq] - b.pattern.offsets[b.trip.departures + seq];
   }
-  return 0;
+  return gap;
 }
 
-const shareDays = (a, b) => (a.calendar.days & b.calendar.days) !== 0n;
-
-/** Settles a run against the earlier ones that leave the first stop at the same time. */
+/**
+ * Of the `rivals` that leave at its time of day, a run yields its shared days to those that it
+ * repeats, and takes another `variant` than the rest.
+ */
 function settle(run, rivals, calendarFor) {
   const { trip } = run;
+  const leavesWith = (other) => (trip.calendar.days & daysAlongside(trip, other)) !== 0n;
   for (const rival of rivals) {
-    if (shareDays(trip, rival.trip) && compareTimes(run, rival) === 0) {
-      trip.calendar = calendarFor(trip.calendar.days & ~rival.trip.calendar.days);
+    if (leavesWith(rival.trip) && compareTimes(run, rival) === 0) {
+      trip.calendar = calendarFor(trip.calendar.days & ~daysAlongside(trip, rival.trip));
       (rival.trip.mergedFeedKeys ??= []).push(trip.feedKey);
     }
   }
-  const taken = new Set(
-    rivals.filter((rival) => shareDays(trip, rival.trip)).map((rival) => rival.trip.variant),
-  );
-  while (taken.has(trip.variant)) trip.variant++;
+  const isTaken = ({ trip: other }) => other.variant === trip.variant && leavesWith(other);
+  while (rivals.some(isTaken)) trip.variant++;
 }
 
 /**
@@ -40,18 +46,22 @@ export function mergeJourneys(patterns, calendarFor) {
       (pattern) => -sum(pattern.flags, (flags) => flags & PICKS_UP),
       (pattern) => !pattern.shape,
     );
-    const runs = fullestFirst.flatMap((pattern) =>
-      pattern.trips.splice(0).map((trip) => ({ pattern, trip })),
-    );
+    const runs = fullestFirst
+      .flatMap((pattern) => pattern.trips.splice(0).map((trip) => ({ pattern, trip })))
+      .sort((a, b) => compareTimes(a, b) || b.trip.start - a.trip.start);
     let rivals = [];
-    for (const run of runs.sort(compareTimes)) {
-      if (rivals[0]?.trip.start === run.trip.start) settle(run, rivals, calendarFor);
-      else rivals = [];
+    for (const run of runs) {
+      if (rivals.length > 0 && timeOfDay(rivals[0].trip) === timeOfDay(run.trip)) {
+        settle(run, rivals, calendarFor);
+      } else {
+        rivals = [];
+      }
       if (run.trip.calendar.days === 0n) continue;
       rivals.push(run);
       run.pattern.trips.push(run.trip);
       run.pattern.weeklyRuns += run.trip.calendar.weekly;
     }
   }
+  for (const { trips } of patterns) trips.sort((a, b) => a.start - b.start);
   return patterns.filter((pattern) => pattern.trips.length > 0);
 }

@@ -2,6 +2,16 @@ import { group, sort } from 'd3-array';
 import { inBritain } from '../../geo/coverage.js';
 import { metresBetween } from '../../geo/distance.js';
 import {
+  groupIdOf,
+  isStationId,
+  memberIdOf,
+  stationIdOfPlatform,
+  systemModeOf,
+} from '../stationCodes.js';
+import { isOnNetwork } from '../stopKinds.js';
+import {
+  headingName,
+  plainStationName,
   singleSpaced,
   splitIndicator,
   standOf,
@@ -9,13 +19,6 @@ import {
   tidyIndicator,
   unshouted,
 } from '../stopNames.js';
-import {
-  groupIdOf,
-  memberIdOf,
-  plainStationName,
-  stationIdOfPlatform,
-  systemModeOf,
-} from '../stationCodes.js';
 
 const SAME_STATION_METRES = 500;
 const NO_STREET = /^(?:\W*|n\/a|unknown|(?:minor|unclassified|unnamed) road)$/i;
@@ -76,9 +79,10 @@ export function createStopMerger() {
 
   function stationFor(id, row, mode) {
     if (byId.has(id)) return byId.get(id);
-    const station = add(
-      newStop(id, { name: stationName(row.name) }, systemModeOf(id) ?? mode, row),
-    );
+    // Bank, Stratford and others are each two stations of one name.
+    const indicator = isOnNetwork(id, 'dlr') ? 'DLR' : undefined;
+    const names = { name: stationName(row.name), indicator };
+    const station = add(newStop(id, names, systemModeOf(id) ?? mode, row));
     alias(memberIdOf(id), station);
     return station;
   }
@@ -101,7 +105,7 @@ export function createStopMerger() {
     if (/^9[14]0[0G]/.test(row.id)) {
       const isRail = row.id.startsWith('910');
       const ownId = isRail || !row.boardable ? groupIdOf(row.id) : stationIdOfPlatform(row.id);
-      const id = /^9[14]0G/.test(row.parentId) ? row.parentId : ownId;
+      const id = isStationId(row.parentId) ? row.parentId : ownId;
       return stationFor(id, { ...row, ...splitIndicator(row.name) }, isRail ? 'rail' : 'metro');
     }
     const stop = add(newStop(row.id, splitIndicator(singleSpaced(row.name || row.id)), 'bus', row));
@@ -156,6 +160,7 @@ export function createStopMerger() {
     stop.code = row.code || undefined;
     stop.bearing = BEARING.exec(row.bearing.toUpperCase())?.[0];
     stop.isBay = row.kind === 'bay';
+    if (stop.bearing && !stop.isBay) stop.indicator ??= headingName(stop.bearing);
     return addRegisterDetails(stop, row);
   }
 

@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
 import KDBush from 'kdbush';
 import { metresBetween, rulerAt } from '../../geo/distance.js';
-import { standOf } from '../stopNames.js';
+import { headingName, standOf } from '../stopNames.js';
 
 const ACROSS_METRES = 150;
 const LEAST_TURN_DEGREES = 120;
@@ -17,13 +17,15 @@ function headingsOf(stops, patterns) {
   );
   for (const { stops: path } of patterns) {
     path.forEach((stop, seq) => {
-      if (stop.bearing || headings.get(stop) !== undefined) return;
+      if (headings.get(stop) !== undefined) return;
       const [from, to] = [path[seq - 1] ?? stop, path[seq + 1] ?? stop];
       headings.set(stop, rulerAt(stop.lat).bearing([from.lon, from.lat], [to.lon, to.lat]));
     });
   }
   return headings;
 }
+
+const compassPointOf = (degrees) => COMPASS_POINTS.at(Math.round(degrees / 45));
 
 const turnBetween = (a, b) => Math.abs(((a - b + 900) % 360) - 180);
 
@@ -32,7 +34,10 @@ const onSameRoad = (a, b) =>
   (a.street && a.street === b.street) ||
   a.routes.some((route) => b.routes.includes(route));
 
-/** Sets each roadside stop's `opposite`: the nearest on its road whose buses go the other way. */
+/**
+ * Sets each roadside stop's `opposite`: the nearest on its road whose buses go the other way.
+ * Where the two share a name, one without an indicator is given its heading.
+ */
 export function pairOppositeStops(allStops, patterns) {
   const stops = allStops.filter(isOnStreet);
   const headings = headingsOf(stops, patterns);
@@ -54,5 +59,8 @@ export function pairOppositeStops(allStops, patterns) {
       facing,
       (other) => metresBetween(stop, other) + (other.name === stop.name ? 0 : ACROSS_METRES),
     );
+    if (stop.opposite?.name === stop.name) {
+      stop.indicator ??= headingName(compassPointOf(headings.get(stop)));
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { group } from 'd3-array';
+import { isStationId } from '../stationCodes.js';
 import { createIndex, fromColumns, toColumns } from './columns.js';
 import { createStopIndex } from './stopIndex.js';
 
@@ -49,7 +50,6 @@ export function openCatalogue({ stops, aliases, routes, railSequences }) {
 
 /** Rail and London feeds name stations all over the country, too many to look up one by one. */
 export function packStations({ listedStops: stops, aliases }) {
-  const isStationId = (id) => /^9[14]0G/.test(id);
   const others = group(
     aliases.filter(([id]) => isStationId(id)),
     ([, stop]) => stop.id,

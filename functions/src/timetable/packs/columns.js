@@ -85,11 +85,3 @@ export function fromSteps(column) {
   for (let row = 1; row < column.length; row++) column[row] += column[row - 1];
   return column;
 }
-
-/** Roughly the memory that a decoded pack takes. */
-export function bytesHeld(value) {
-  if (ArrayBuffer.isView(value)) return value.byteLength + 200;
-  if (typeof value === 'string') return value.length + 24;
-  if (value === null || typeof value !== 'object') return 8;
-  return Object.values(value).reduce((sum, item) => sum + bytesHeld(item), 40);
-}

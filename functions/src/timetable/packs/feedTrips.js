@@ -1,5 +1,4 @@
-// Live reports name trips by the feed's own ids. These outweigh the timetable, so only a hash is
-// kept.
+// Live reports name trips by the feed's ids, which outweigh the timetable: only hashes are kept.
 import { hashToNumber } from '../ids.js';
 import { fromSteps, IntegerList, toSteps } from './columns.js';
 

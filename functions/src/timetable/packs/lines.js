@@ -39,6 +39,7 @@ export function openLines(pack, days) {
         schedArr: leaves + offsets[trips.arrivals[trip] + seq],
         schedDep: leaves + offsets[trips.departures[trip] + seq],
         platform: labels[calls.platform[call]] || undefined,
+        headsign: labels[calls.headsign[call]] || undefined,
       };
     });
   }

@@ -62,9 +62,7 @@ function packTrips(patterns, labels) {
   };
 }
 
-/**
- * Whole patterns with their stops, routes and trips, as columns. docs/timetable.md has the layout.
- */
+/** Whole patterns with their stops, routes and trips, in the columns of docs/timetable.md. */
 export function packNetwork(patterns, moreStopFields = []) {
   const stops = createIndex();
   const routes = createIndex();

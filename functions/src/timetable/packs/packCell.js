@@ -24,9 +24,7 @@ const STOP_FIELDS = [
   'bearing',
 ];
 
-/**
- * Each pattern's stops by id and name. Few boards need them, so they are a pack within the pack.
- */
+/** Each pattern's later stops. Few boards need them, so they are a pack within the pack. */
 function packOnward(visits) {
   const places = createIndex();
   const calls = createTable(['place', 'setsDown']);
