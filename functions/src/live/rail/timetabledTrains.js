@@ -18,6 +18,8 @@ function joinPortions(portions) {
     main.onward = [...main.onward, ...onward];
   }
   main.uids = portions.flatMap(uidsOf);
+  // The planner may ride any of them, and takes its news from this one row.
+  main.portions = portions.map(({ tripId, seq }) => ({ tripId, seq }));
   return main;
 }
 
