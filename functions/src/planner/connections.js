@@ -1,6 +1,7 @@
 // A journey is `{ departAt, arriveAt, rides, links }`. A ride is `{ run, board, alight }`, the last
 // two being positions in the run. A link is the walk or change before a ride, or after the last:
 // `{ metres, seconds }`.
+import { least } from 'd3-array';
 import { metresBetween } from '../geo/distance.js';
 import { PICKS_UP, SETS_DOWN } from '../timetable/callFlags.js';
 
@@ -24,9 +25,8 @@ function endLink(walks, calls, spareAt) {
     const walk = walks.find((candidate) => candidate.stop === stop);
     return walk ? [{ ...walk, position, spare: spareAt(time) - walk.seconds }] : [];
   });
-  return links
-    .filter(({ spare }) => spare >= 0)
-    .sort((a, b) => b.spare - a.spare || a.metres - b.metres)[0];
+  const inTime = links.filter(({ spare }) => spare >= 0);
+  return least(inTime, (a, b) => b.spare - a.spare || a.metres - b.metres);
 }
 
 /** The change between two rides with the shortest walk, and then most time to spare. */
@@ -46,7 +46,7 @@ function changeLink({ changes, placeOf }, before, after) {
       }
     }
   }
-  return links.sort((a, b) => a.metres - b.metres || b.spare - a.spare)[0];
+  return least(links, (a, b) => a.metres - b.metres || b.spare - a.spare);
 }
 
 /**

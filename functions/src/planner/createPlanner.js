@@ -34,6 +34,7 @@ function checkLive({ graph, runs }, query, journeys, now) {
   return Promise.all(checks);
 }
 
+/** A journey on its runs' latest times, or null if they no longer connect. */
 function retime({ graph, runs }, query, journey) {
   if (journey.rides.length === 0) return journey;
   const latest = (ride) => ({ ...ride, run: runs.get(ride.run.pattern, ride.run.id) });

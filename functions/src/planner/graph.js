@@ -1,9 +1,9 @@
 import { DAY, serviceDayStart } from '../time/london.js';
+import { DAYS_AHEAD } from '../timetable/serviceDays.js';
 import { createFootpaths } from './footpaths.js';
 import { buildLanes } from './lanes.js';
 
 export const DAYS_BACK = 1;
-export const DAYS_AHEAD = 6;
 // A journey that starts late on the last day may end two days after it.
 const DAYS_UNDER_WAY = 2;
 

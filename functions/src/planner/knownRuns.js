@@ -14,6 +14,9 @@ const isNews = (row) =>
   isCancelled(row) ||
   (row.isRealtime && Math.abs(row.expectedTime - row.scheduledTime) >= NEWSWORTHY);
 
+/** A train that divides or joins is one row of a board, and a run for each of its portions. */
+const eachPortion = (row) => row.portions?.map((portion) => ({ ...row, ...portion })) ?? row;
+
 /** One plan's view of the runs: the timetable's, amended as live boards and trips are read. */
 export function createKnownRuns({ graph, timetable, boards, now, log }) {
   const stopIds = graph.network.stops.id;
@@ -49,8 +52,9 @@ export function createKnownRuns({ graph, timetable, boards, now, log }) {
   async function readBoard(stopIndex) {
     const stop = await timetable.stop(stopIds[stopIndex]);
     const { departures } = await boards.departuresAt({ timetable, stop, now });
-    learn(stopIndex, departures.filter(isNews));
-    return departures;
+    const rows = departures.flatMap(eachPortion);
+    learn(stopIndex, rows.filter(isNews));
+    return rows;
   }
 
   async function rowsAt(stop) {

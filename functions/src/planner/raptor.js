@@ -40,8 +40,9 @@ export function createRaptor(graph) {
   let alightedCount = 0;
 
   function offerReady({ labels, bounds, limit }, stop, time) {
-    if (time >= labels.ready[stop] || time > limit || time + bounds.alighted[stop] > 0)
+    if (time >= labels.ready[stop] || time > limit || time + bounds.alighted[stop] > 0) {
       return false;
+    }
     if (newlyReady[stop] === NEVER) readyStops[readyCount++] = stop;
     newlyReady[stop] = labels.ready[stop] = time;
     return true;

@@ -15,10 +15,8 @@ export function timetabledRun(graph, pattern, id) {
   const calls = [patternFirstCall[pattern], patternFirstCall[pattern + 1]];
   const timesFrom = (profiles) => {
     const profile = profiles[table.runTrip[id]];
-    const times = table.offsets.slice(profile, profile + calls[1] - calls[0]);
-    for (let position = 0; position < times.length; position++)
-      times[position] += table.runStart[id];
-    return times;
+    const offsets = table.offsets.subarray(profile, profile + calls[1] - calls[0]);
+    return offsets.map((offset) => table.runStart[id] + offset);
   };
   return {
     id,

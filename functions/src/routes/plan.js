@@ -2,8 +2,9 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { metresBetween } from '../geo/distance.js';
 import { parseInput, Refusal } from '../middleware/refusals.js';
-import { DAYS_AHEAD, DAYS_BACK } from '../planner/graph.js';
+import { DAYS_BACK } from '../planner/graph.js';
 import { londonDay, parseInstant } from '../time/london.js';
+import { DAYS_AHEAD } from '../timetable/serviceDays.js';
 import { requireBritain, stopId } from './inputs.js';
 
 const ALREADY_THERE_METRES = 100;

@@ -74,6 +74,16 @@ test('a cancelled train is never offered', async (t) => {
   assert.deepEqual(times, ['10:40-11:00']);
 });
 
+test('nor is its through portion, which has no row of its own', async (t) => {
+  const trains = [
+    TEN_O_CLOCK,
+    { uid: 'P10000_P20000', calls: 'A 10:00, B 10:10, C 10:20, F 10:35' },
+    { uid: 'P20030', calls: 'B 10:40, F 11:05' },
+  ];
+  const rows = [row(TEN_O_CLOCK, CANCELLED), row(trains[2])];
+  assert.deepEqual((await planOnRailway(t, { trains, rows }, 'F')).times, ['10:40-11:05']);
+});
+
 test('a train that ends early is offered only as far as it goes', async (t) => {
   const cutShort = {
     rows: [row(TEN_O_CLOCK), row(HALF_PAST)],

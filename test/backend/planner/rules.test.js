@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import polyline from '@mapbox/polyline';
 import { metresBetween } from '../../../functions/src/geo/distance.js';
-import { gtfsZip, pointAt, STOPS } from '../../support/gtfs.js';
+import { gtfsTables, gtfsZip, pointAt, STOPS } from '../../support/gtfs.js';
 import { startRailway, STATIONS } from '../rail/railway.js';
+import { FRIDAY, imported } from '../timetable/imported.js';
 import { startPlanner, withPlanning } from './planning.js';
 
 const stopAt = (letter, east, north) => ({
@@ -232,4 +233,16 @@ test('a new import is planned on as soon as it is current', async (t) => {
   await town.jobs.importTimetable();
   town.setTime('2027-06-09T08:57');
   assert.deepEqual(await town.outlines('A', 'F'), ['7 A 09:25 F 09:45']);
+});
+
+test('a ride has the headsign that the bus shows where the rider gets on', async (t) => {
+  const busTimetable = gtfsTables([{ calls: 'A 09:00, F 09:20, A 09:40' }]);
+  busTimetable.stop_times[0].stop_headsign = 'Hospital';
+  const town = withPlanning(await imported(t, { busTimetable }), STOPS);
+  const headsignOf = async (from, to) =>
+    (await town.plan(from, to, { departAt: `${FRIDAY}T08:55` }))[0].legs[0].headsign;
+  assert.deepEqual(
+    [await headsignOf('A', 'F'), await headsignOf('F', 'A')],
+    ['Hospital', 'A Street'],
+  );
 });

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { dateToDay } from '../../time/london.js';
 import { daysBetween, everyWeekday } from '../../timetable/daySets.js';
 import { parseCount } from './fields.js';
@@ -20,8 +19,7 @@ const FEED_INFO = {
 const ADDED = '1';
 const REMOVED = '2';
 
-const daysByDate = new LRUCache({ max: 2000, memoMethod: (date) => dateToDay(date) });
-const parseDay = (date) => (/^\d{4}-?\d\d-?\d\d$/.test(date) ? daysByDate.memo(date) : NaN);
+const parseDay = (date) => (/^\d{4}-?\d\d-?\d\d$/.test(date) ? dateToDay(date) : NaN);
 
 /**
  * Gives `services`, a map from id to the set of days (counted from `firstDay`) on which it runs,

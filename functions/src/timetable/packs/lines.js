@@ -16,8 +16,8 @@ export function openLines(pack, days) {
 
   function lineOf(pattern) {
     if (!lines.has(pattern)) {
-      const { polyline, stopMetres } = shapes.of(pattern);
-      lines.set(pattern, { polyline, stopMetres });
+      const { stopMetres } = shapes.of(pattern);
+      lines.set(pattern, { polyline: shapes.polylineOf(pattern), stopMetres });
     }
     return lines.get(pattern);
   }
