@@ -33,7 +33,8 @@ function unpackTally({ now, values }, index) {
 export function openPage({ savedAt = 0, bytes } = {}) {
   const { keys = [], ...saved } = bytes ? decodePack(bytes) : {};
   // A tally, or else its index among the saved ones.
-  const entries = new Map(keys.map((key, index) => [key, index]));
+  const entries = new Map();
+  keys.forEach((key, index) => entries.set(key, index));
 
   function tally(key) {
     const entry = entries.get(key);
