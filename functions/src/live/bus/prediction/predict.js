@@ -50,7 +50,7 @@ export function predict(history, run, track) {
 
     const ahead = Math.max(0, likeliest - certainAt);
     const quoted = likeliest - marginAt(ahead);
-    const carried = due + carriedDelay;
+    const carried = Math.max(certainAt, due + carriedDelay);
     if (ahead >= TRIAL_SECONDS) trial ??= { seq, likeliest, quoted, carried, ahead };
     times.push(Math.max(times.at(-1) ?? 0, Math.round(leanTowards(quoted, carried))));
   }
