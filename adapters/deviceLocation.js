@@ -17,14 +17,13 @@ export const deviceLocation = {
   requestPermission: () => requestForegroundPermissionsAsync().then(permissionOf),
   openSettings: () => Linking.openSettings(),
 
-  watch({ precise }, onPosition, onError) {
+  watch({ precise, mayPrompt }, onPosition, onError) {
     const report = ({ coords }) =>
       onPosition({ lat: coords.latitude, lon: coords.longitude, accuracy: coords.accuracy });
-    const started = watchPositionAsync(precise ? GUIDING : BROWSING, report, onError).catch(
-      (error) => {
-        onError(error);
-      },
-    );
+    const options = { ...(precise ? GUIDING : BROWSING), mayShowUserSettingsDialog: mayPrompt };
+    const started = watchPositionAsync(options, report, onError).catch((error) => {
+      onError(error);
+    });
     return () => {
       started.then((subscription) => subscription?.remove());
     };

@@ -1,5 +1,5 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { colours, radius, space, TOUCH_SIZE } from '../config/theme';
+import { colours, radius, space, textScale, TOUCH_SIZE } from '../config/theme';
 import { Text } from './Text';
 
 // With `selected` it is one choice of several; without, a small button.
@@ -17,7 +17,12 @@ export function Chip({ label, icon: Icon, dot, selected, filled = selected, ...p
         <View style={[styles.chip, filled && styles.filled, pressed && styles.pressed]}>
           {dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
           {Icon && <Icon size={16} color={colour} />}
-          <Text weight="semibold" colour={colour} style={styles.label}>
+          <Text
+            weight="semibold"
+            colour={colour}
+            maxFontSizeMultiplier={textScale.bar}
+            style={styles.label}
+          >
             {label}
           </Text>
         </View>

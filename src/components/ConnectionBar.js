@@ -4,6 +4,24 @@ import { clockTimeAndDay, MINUTE_MS } from '../format/time';
 import { useNow } from '../hooks/useNow';
 import { Notice } from './Notice';
 
+export const retryOf = (query) => ({
+  label: 'Retry',
+  onPress: query.refetch,
+  busy: query.isFetching,
+});
+
+export function LoadFailure({ query, subject, ...look }) {
+  return (
+    <Notice
+      tone="warning"
+      icon={CircleAlert}
+      text={`Couldn't load ${subject}`}
+      action={retryOf(query)}
+      {...look}
+    />
+  );
+}
+
 // Goes with data that is still on show although its last refresh failed.
 export function ConnectionBar({ query, subject = 'departures', ...look }) {
   const now = useNow(MINUTE_MS);
@@ -15,14 +33,5 @@ export function ConnectionBar({ query, subject = 'departures', ...look }) {
       : 'Offline';
     return <Notice tone="neutral" icon={WifiOff} text={text} {...look} />;
   }
-  const retry = { label: 'Retry', onPress: query.refetch, busy: query.isFetching };
-  return (
-    <Notice
-      tone="warning"
-      icon={CircleAlert}
-      text={`Couldn't load ${subject}`}
-      action={retry}
-      {...look}
-    />
-  );
+  return <LoadFailure query={query} subject={subject} {...look} />;
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, radius, space } from '../config/theme';
+import { colours, radius, space, textScale } from '../config/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,7 +27,12 @@ export function Dialog({ title, onClose, tall, children }) {
           style={[styles.panel, tall && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.fill}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={textScale.bar}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />

@@ -1,12 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colours, space } from '../config/theme';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
+// It scrolls only when large text makes it taller than its room.
 export function EmptyState({ icon, tone, title, text, action, children }) {
   return (
-    <View style={styles.state}>
+    <ScrollView
+      contentContainerStyle={styles.state}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
       {icon && <IconTile icon={icon} tone={tone} size={64} round />}
       <View aria-live="polite" style={styles.words}>
         {Boolean(title) && (
@@ -22,7 +27,7 @@ export function EmptyState({ icon, tone, title, text, action, children }) {
       </View>
       {action && <Button {...action} onPress={() => action.onPress()} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, space } from '../config/theme';
+import { radius, space, textScale } from '../config/theme';
 import { lineColours } from '../format/lineColours';
 import { ModeIcon } from './ModeIcon';
 import { Text } from './Text';
@@ -14,16 +14,22 @@ export function badgeWidthFor(names) {
   return names.some(isWordy) ? NAME_WIDTH : NUMBER_WIDTH;
 }
 
-export function LineBadge({ line, small, width, withIcon, maxFontSizeMultiplier = 2 }) {
+export function LineBadge({
+  line,
+  small,
+  width,
+  withIcon,
+  maxFontSizeMultiplier = textScale.content,
+}) {
   const { fill, text } = lineColours(line);
-  const textScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
+  const growth = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
   const isSqueezed = Boolean(width) && line.name?.length > 9;
   return (
     <View
       style={[
         styles.badge,
         small && styles.small,
-        width && { width: width * textScale, paddingHorizontal: space.xxs },
+        width && { width: width * growth, paddingHorizontal: space.xxs },
         { backgroundColor: fill },
       ]}
     >
@@ -45,6 +51,10 @@ export function LineBadge({ line, small, width, withIcon, maxFontSizeMultiplier 
       )}
     </View>
   );
+}
+
+export function HeaderBadge({ line }) {
+  return <LineBadge line={line} width={badgeWidthFor([line.name])} maxFontSizeMultiplier={1} />;
 }
 
 const styles = StyleSheet.create({

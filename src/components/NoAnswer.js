@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { OUTSIDE_COVERAGE } from '../format/words';
+import { retryOf } from './ConnectionBar';
 import { EmptyState } from './EmptyState';
 import { LoadingRows } from './LoadingRows';
 
@@ -19,7 +21,9 @@ export function NoAnswer({ query, subject = 'departures' }) {
     );
   }
   if (query.problem === 'refused') {
-    return <EmptyState icon={MapPinOff} tone="neutral" title={query.error.message} />;
+    const { code, message } = query.error;
+    const words = code === 'outside_coverage' ? OUTSIDE_COVERAGE : { title: message };
+    return <EmptyState icon={MapPinOff} tone="neutral" {...words} />;
   }
   return (
     <EmptyState
@@ -27,7 +31,7 @@ export function NoAnswer({ query, subject = 'departures' }) {
       tone="warning"
       title={`Couldn't load ${subject}`}
       text="Check your signal, then try again."
-      action={{ label: 'Retry', onPress: query.refetch, busy: query.isFetching }}
+      action={retryOf(query)}
     />
   );
 }

@@ -1,15 +1,31 @@
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
-import { radius, space, tones, TOUCH_SIZE } from '../config/theme';
+import { radius, space, textScale, tones, TOUCH_SIZE } from '../config/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Text } from './Text';
 
 export function Notice({ tone = 'info', icon: Icon, text, detail, action, rounded, style }) {
   const { colour, tint } = tones[tone];
+  const isStacked = useHasLargeText();
   return (
-    <View style={[styles.notice, rounded && styles.rounded, { backgroundColor: tint }, style]}>
-      {Icon && <Icon size={18} color={colour} />}
-      <View aria-live="polite" style={styles.words}>
-        <Text weight="medium">{text}</Text>
-        {Boolean(detail) && <Text variant="detail">{detail}</Text>}
+    <View
+      style={[
+        styles.notice,
+        isStacked && styles.stacked,
+        rounded && styles.rounded,
+        { backgroundColor: tint },
+        style,
+      ]}
+    >
+      {Icon && !isStacked && <Icon size={18} color={colour} />}
+      <View aria-live="polite" style={[styles.words, !isStacked && styles.filling]}>
+        <Text weight="medium" maxFontSizeMultiplier={textScale.bar}>
+          {text}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="detail" maxFontSizeMultiplier={textScale.bar}>
+            {detail}
+          </Text>
+        )}
       </View>
       {action && (
         <Pressable
@@ -17,12 +33,16 @@ export function Notice({ tone = 'info', icon: Icon, text, detail, action, rounde
           aria-label={action.label}
           aria-busy={action.busy}
           onPress={() => action.onPress()}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.action,
+            !isStacked && styles.beside,
+            pressed && styles.pressed,
+          ]}
         >
           {action.busy ? (
             <ActivityIndicator aria-hidden color={colour} />
           ) : (
-            <Text weight="bold" colour={colour} centred>
+            <Text weight="bold" colour={colour} centred maxFontSizeMultiplier={textScale.bar}>
               {action.label}
             </Text>
           )}
@@ -41,11 +61,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   rounded: { borderRadius: radius.card },
-  words: { flex: 1, paddingVertical: space.sm },
+  stacked: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between', rowGap: 0 },
+  words: { maxWidth: '100%', paddingVertical: space.sm },
+  filling: { flex: 1 },
+  beside: { maxWidth: '40%' },
   action: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
-    maxWidth: '40%',
+
     justifyContent: 'center',
   },
   pressed: { opacity: 0.6 },

@@ -1,12 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, space } from '../config/theme';
+import { colours, space, textScale } from '../config/theme';
 import { BackButton } from './BackButton';
+import { Button } from './Button';
+import { HeaderBadge } from './LineBadge';
 import { SettingsButton } from './SettingsButton';
 import { Text } from './Text';
 
-// Headers do not scroll, so their text grows less than the content's.
-const HEADER_TEXT_SCALE = 1.4;
+// A longer title is set smaller, or the header would take half of a small phone.
+const LONG_TITLE_CHARACTERS = 28;
+
+function Title({ text }) {
+  const isLong = text.length > LONG_TITLE_CHARACTERS;
+  return (
+    <Text
+      role="heading"
+      variant={isLong ? 'heading' : 'title'}
+      weight="bold"
+      maxFontSizeMultiplier={isLong ? 1.15 : textScale.bar}
+    >
+      {text}
+    </Text>
+  );
+}
 
 function Subtitle({ icon: Icon, text }) {
   return (
@@ -19,7 +35,7 @@ function Subtitle({ icon: Icon, text }) {
       <Text
         variant="detail"
         colour={colours.muted}
-        maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+        maxFontSizeMultiplier={textScale.bar}
         style={styles.body}
       >
         {text}
@@ -28,12 +44,13 @@ function Subtitle({ icon: Icon, text }) {
   );
 }
 
-// A screen pushed on the stack. `below` is a part of the header under its title, such as filters.
+// A screen pushed on the stack. `line` gives its title a badge, and `below` is a part of the header
+// under the title, such as filters.
 export function Screen({
   title,
   subtitle,
   subtitleIcon,
-  leading,
+  line,
   actions,
   below,
   footer,
@@ -46,11 +63,9 @@ export function Screen({
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View style={styles.bar}>
           <BackButton />
-          {leading}
+          {line && <HeaderBadge line={line} />}
           <View style={styles.titles}>
-            <Text role="heading" variant="title" maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
-              {title}
-            </Text>
+            <Title text={title} />
             {Boolean(subtitle) && <Subtitle icon={subtitleIcon} text={subtitle} />}
           </View>
           {actions}
@@ -63,6 +78,16 @@ export function Screen({
   );
 }
 
+// The footer that holds a screen's main button.
+export function ButtonFooter({ children, ...button }) {
+  return (
+    <View style={styles.footer}>
+      {children}
+      <Button {...button} />
+    </View>
+  );
+}
+
 export function TabScreen({ title, actions, white, children }) {
   const insets = useSafeAreaInsets();
   return (
@@ -71,7 +96,7 @@ export function TabScreen({ title, actions, white, children }) {
         <Text
           role="heading"
           variant="pageTitle"
-          maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+          maxFontSizeMultiplier={textScale.bar}
           style={styles.body}
         >
           {title}
@@ -103,4 +128,11 @@ const styles = StyleSheet.create({
   titles: { flex: 1, paddingHorizontal: space.sm, gap: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   body: { flex: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
 });

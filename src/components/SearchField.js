@@ -2,18 +2,20 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colours, fonts, radius, space, TOUCH_SIZE } from '../config/theme';
+import { colours, fonts, radius, space, textScale, TOUCH_SIZE } from '../config/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 
 export function SearchField({ label, value, onChangeText, style, ...props }) {
   const [hasFocus, setHasFocus] = useState(false);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.field, hasFocus && styles.focused, style]}>
-      <IconTile icon={Search} size={32} round />
+      {!hasLargeText && <IconTile icon={Search} size={32} round />}
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? 'Search' : label}
         placeholderTextColor={colours.muted}
         value={value}
         onChangeText={onChangeText}
@@ -22,7 +24,7 @@ export function SearchField({ label, value, onChangeText, style, ...props }) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={textScale.content}
         style={styles.input}
         {...props}
       />

@@ -1,10 +1,16 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colours, radius, shadows, space, TOUCH_SIZE } from '../config/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Text } from './Text';
 
 export function Segments({ label, options, value, onChange, style }) {
+  const isStacked = useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isStacked && styles.inRow, style]}
+    >
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -13,7 +19,11 @@ export function Segments({ label, options, value, onChange, style }) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.target,
+              !isStacked && styles.filling,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
               <Text weight="semibold" colour={isChosen ? colours.ink : colours.muted} centred>
@@ -28,8 +38,10 @@ export function Segments({ label, options, value, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: TOUCH_SIZE / 2, backgroundColor: colours.hairline },
-  target: { flex: 1, minHeight: TOUCH_SIZE, padding: 3 },
+  track: { borderRadius: TOUCH_SIZE / 2, backgroundColor: colours.hairline },
+  inRow: { flexDirection: 'row' },
+  filling: { flex: 1 },
+  target: { minHeight: TOUCH_SIZE, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,10 +1,10 @@
 import { Text as NativeText } from 'react-native';
-import { colours, fonts, typography } from '../config/theme';
+import { colours, fonts, textScale, typography } from '../config/theme';
 
 export function Text({ variant = 'body', colour = colours.ink, weight, centred, style, ...props }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={textScale.content}
       style={[
         typography[variant],
         { color: colour },

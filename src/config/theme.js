@@ -65,6 +65,7 @@ export const shadows = {
   sheet: { boxShadow: '0 -2px 16px rgba(23, 43, 77, 0.12)' },
 };
 
-export const motionMs = { fast: 150, normal: 250, slow: 400 };
-
 export const TOUCH_SIZE = 44;
+
+// How far text grows with the phone's setting. Headers and bars do not scroll, so theirs grows less.
+export const textScale = { content: 2, bar: 1.4 };

@@ -12,3 +12,7 @@ export const MODES = {
   tram: { name: 'Tram', place: 'Tram stop', vehicle: 'tram', platform: 'Platform' },
   ferry: { name: 'Ferry', place: 'Ferry pier', vehicle: 'ferry', platform: 'Pier' },
 };
+
+export function platformName(mode, platform) {
+  return platform ? `${MODES[mode].platform} ${platform}` : undefined;
+}

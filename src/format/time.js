@@ -1,8 +1,18 @@
-import { DateTime } from 'luxon';
-
-const LONDON = { zone: 'Europe/London', locale: 'en-GB' };
+import { DateTime, IANAZone } from 'luxon';
 
 export const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+// Intl is slow to find an offset, above all on a phone, and London's changes only on the hour.
+class LondonZone extends IANAZone {
+  offsetsByHour = {};
+
+  offset(ms) {
+    return (this.offsetsByHour[Math.floor(ms / HOUR_MS)] ??= super.offset(ms));
+  }
+}
+
+const LONDON = { zone: new LondonZone('Europe/London'), locale: 'en-GB' };
 
 // An instant is epoch milliseconds, or ISO 8601 text as the API sends it.
 export function toMs(instant) {
@@ -29,6 +39,13 @@ export function dayName(instant, now) {
 export function clockTimeAndDay(instant, now) {
   const day = dayName(instant, now);
   return day === 'today' ? clockTime(instant) : `${clockTime(instant)} ${day}`;
+}
+
+// Less than this is within the noise of a prediction, and is not worth a rider's attention.
+export const NOTICEABLE_MINUTES = 2;
+
+export function isLate(expected, scheduled) {
+  return toMs(expected) - toMs(scheduled) >= NOTICEABLE_MINUTES * MINUTE_MS;
 }
 
 export function formatDuration(minutes) {

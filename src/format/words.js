@@ -9,3 +9,8 @@ export function dotted(...parts) {
 export function sentence(...parts) {
   return parts.filter(Boolean).join(', ');
 }
+
+export const OUTSIDE_COVERAGE = {
+  title: 'Outside coverage area',
+  text: 'Stopside covers England, Scotland and Wales.',
+};

@@ -4,7 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Text } from '../components';
+import { CountBadge, Text } from '../components';
 import { colours, radius, shadows, space } from '../config/theme';
 import { useUnreadAlertCount } from '../features/alerts/useUnreadAlertCount';
 
@@ -30,13 +30,7 @@ function TabButton({ name, isCurrent, unread, onPress }) {
       <View style={[styles.rule, isCurrent && styles.currentRule]} />
       <View style={[styles.lozenge, isCurrent && styles.currentLozenge]}>
         <Icon size={23} color={colour} />
-        {unread > 0 && (
-          <View style={styles.badge}>
-            <Text variant="caption" weight="bold" colour={colours.surface} allowFontScaling={false}>
-              {unread > 9 ? '9+' : unread}
-            </Text>
-          </View>
-        )}
+        {unread > 0 && <CountBadge count={unread} colour={colours.severe} style={styles.badge} />}
       </View>
       <Text variant="caption" weight="semibold" colour={colour} maxFontSizeMultiplier={1.1}>
         {name}
@@ -83,16 +77,5 @@ const styles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   currentLozenge: { backgroundColor: colours.actionTint },
-  badge: {
-    position: 'absolute',
-    top: -3,
-    left: 27,
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: 3,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colours.surface,
-    backgroundColor: colours.severe,
-  },
+  badge: { top: -3, left: 27 },
 });

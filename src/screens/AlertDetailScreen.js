@@ -33,9 +33,9 @@ function AlertBody({ query, onOpenStop }) {
   return (
     <>
       <ConnectionBar query={query} subject="this alert" />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView key={id} tabIndex={0} contentContainerStyle={styles.content}>
         <AlertDetails alert={alert} now={now} />
-        <AffectedStops alert={alert} onOpen={onOpenStop} />
+        {alert.stops && <AffectedStops alert={alert} onOpen={onOpenStop} />}
       </ScrollView>
     </>
   );

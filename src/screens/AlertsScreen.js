@@ -2,10 +2,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { IconButton, TabScreen } from '../components';
 import { AlertList } from '../features/alerts/AlertList';
 import { tabSections } from '../features/alerts/alertOrder';
-import { NowhereToCheck } from '../features/alerts/NowhereToCheck';
 import { markRead, useIsUnread } from '../features/alerts/readAlerts';
 import { useRiderAlerts } from '../features/alerts/useAlerts';
-import { LocationOffNotice } from '../features/location/LocationOffNotice';
+import { FavouritesOnlyNotice, NowhereToCheck } from '../features/alerts/WithoutPosition';
 import { MINUTE_MS } from '../format/time';
 import { useNow } from '../hooks/useNow';
 
@@ -25,7 +24,7 @@ export function AlertsScreen() {
         <NowhereToCheck />
       ) : (
         <>
-          <LocationOffNotice gain="Only your favourites are checked." />
+          <FavouritesOnlyNotice />
           <AlertList sections={sections} queries={queries} now={now} />
         </>
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Text } from '../components';
-import { colours, space } from '../config/theme';
+import { colours, space, textScale } from '../config/theme';
 import { useRiderLocation } from '../features/location/LocationProvider';
 import { WelcomeScene } from '../features/location/WelcomeScene';
 import { updateSettings } from '../features/settings/settingsStore';
@@ -34,7 +34,7 @@ export function FirstLaunchScreen({ navigation }) {
           <WelcomeScene />
         </View>
         <View style={styles.words}>
-          <Text role="heading" variant="pageTitle" centred maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="pageTitle" centred maxFontSizeMultiplier={textScale.bar}>
             {"Know when it's\nreally coming"}
           </Text>
           <Text variant="prose" colour={colours.muted} centred>
@@ -45,7 +45,7 @@ export function FirstLaunchScreen({ navigation }) {
       <View style={styles.foot}>
         {/* Apple allows one neutral button before its own prompt, where the rider can refuse. */}
         <Button label="Continue" busy={isAsking} onPress={ask} />
-        <Text variant="detail" colour={colours.muted} centred maxFontSizeMultiplier={1.4}>
+        <Text variant="detail" colour={colours.muted} centred maxFontSizeMultiplier={textScale.bar}>
           No account. We never store where you are.
         </Text>
       </View>

@@ -1,8 +1,7 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import Route from 'lucide-react-native/icons/route';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Screen } from '../components';
-import { colours, space } from '../config/theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ButtonFooter, EmptyState, Screen } from '../components';
 import { startGuidance } from '../features/guidance/guidanceStore';
 import { useRiderLocation } from '../features/location/LocationProvider';
 import { JourneyMap } from '../features/planner/JourneyMap';
@@ -45,11 +44,7 @@ export function ItineraryScreen({ navigation, route }) {
       title={timeSpan(itinerary)}
       subtitle={dotted(formatDuration(itinerary.durationMin), ...journeyFacts(itinerary, now))}
       white
-      footer={
-        <View style={styles.foot}>
-          <Button icon={Navigation} label="Start guidance" onPress={start} />
-        </View>
-      }
+      footer={<ButtonFooter icon={Navigation} label="Start guidance" onPress={start} />}
     >
       <JourneyMap legs={itinerary.legs} rider={position} style={styles.map} />
       <ScrollView tabIndex={0}>
@@ -61,10 +56,4 @@ export function ItineraryScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   map: { height: '36%' },
-  foot: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colours.border,
-  },
 });

@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components';
 import { MapWithSheet } from '../components/map/MapWithSheet';
@@ -21,6 +21,7 @@ export function NearbyScreen({ navigation }) {
   const { area, isPanned, onPan, onViewChange, returnToRider } = useMapArea(position);
   const stops = useNearbyStops(area);
   const [showsRoutes, setShowsRoutes] = useState(false);
+  const scrollMemory = useRef(0);
   const openStop = useCallback(
     (stopId) => navigation.navigate('StopBoard', { stopId }),
     [navigation],
@@ -60,7 +61,13 @@ export function NearbyScreen({ navigation }) {
         {!area && <LocationPrompt />}
         {area && showsRoutes && <NearbyRoutes area={area} heading={heading} />}
         {area && !showsRoutes && (
-          <NearbyStops area={area} query={stops} heading={heading} onOpen={openStop} />
+          <NearbyStops
+            area={area}
+            query={stops}
+            heading={heading}
+            scrollMemory={scrollMemory}
+            onOpen={openStop}
+          />
         )}
       </MapWithSheet>
       <AdSlot />

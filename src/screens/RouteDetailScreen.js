@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { badgeWidthFor, ConnectionBar, LineBadge, Screen, Segments } from '../components';
+import { ConnectionBar, Screen, Segments } from '../components';
 import { space } from '../config/theme';
 import { AdSlot } from '../features/ads/AdSlot';
 import { DayStrip } from '../features/routes/DayStrip';
@@ -32,15 +32,7 @@ export function RouteDetailScreen({ route: { params } }) {
     <Screen
       title={route ? destinationsOf(route) : 'Route'}
       subtitle={route?.operatorName}
-      leading={
-        route && (
-          <LineBadge
-            line={lineOf(route)}
-            width={badgeWidthFor([route.shortName])}
-            maxFontSizeMultiplier={1}
-          />
-        )
-      }
+      line={route && lineOf(route)}
       below={
         query.error?.code !== 'not_found' && (
           <DayStrip days={schedule.days} value={schedule.date} onChange={schedule.setDate} />

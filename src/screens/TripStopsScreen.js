@@ -1,17 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
-import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  ConnectionBar,
-  LineBadge,
-  NoAnswer,
-  Notice,
-  Screen,
-  badgeWidthFor,
-} from '../components';
-import { colours, space } from '../config/theme';
+import { ButtonFooter, ConnectionBar, NoAnswer, Notice, Screen } from '../components';
 import { AlertLine } from '../features/alerts/AlertLine';
 import { BOARD_REFRESH_MS } from '../features/departures/useBoard';
 import { timingOf } from '../features/trips/tripProgress';
@@ -48,13 +38,11 @@ export function TripStopsScreen({ navigation, route: { params } }) {
   const { trip, alerts } = query.data;
   const timing = timingOf(trip, now, query.problem === 'offline');
   const track = (
-    <View style={styles.foot}>
-      <Button
-        icon={MapIcon}
-        label={`Track this ${MODES[trip.mode].vehicle}`}
-        onPress={() => navigation.navigate('Tracking', params)}
-      />
-    </View>
+    <ButtonFooter
+      icon={MapIcon}
+      label={`Track this ${MODES[trip.mode].vehicle}`}
+      onPress={() => navigation.navigate('Tracking', params)}
+    />
   );
 
   return (
@@ -62,13 +50,7 @@ export function TripStopsScreen({ navigation, route: { params } }) {
       white
       title={`To ${trip.headsign}`}
       subtitle={dotted(trip.operatorName, inLondon(trip.serviceDate).toFormat('ccc d LLL'))}
-      leading={
-        <LineBadge
-          line={lineOf(trip)}
-          width={badgeWidthFor([trip.routeShortName])}
-          maxFontSizeMultiplier={1}
-        />
-      }
+      line={lineOf(trip)}
       footer={timing === 'live' && track}
     >
       <ConnectionBar query={query} subject="this journey" />
@@ -78,7 +60,3 @@ export function TripStopsScreen({ navigation, route: { params } }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  foot: { padding: space.md, borderTopWidth: 1, borderTopColor: colours.hairline },
-});

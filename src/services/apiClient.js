@@ -7,7 +7,7 @@ const REFUSAL_STATUSES = [400, 404, 413, 422];
 
 // `kind` is "offline" (the server was not reached), "failed" (it was slow or broke: try again) or
 // "refused" (it will not answer this request, and `code` and `message` say why).
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(kind, { message = kind, code, status } = {}) {
     super(message);
     Object.assign(this, { name: 'ApiError', kind, code, status });

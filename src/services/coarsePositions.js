@@ -1,6 +1,9 @@
 // Positions leave the phone with 3 decimals (about 100 m), too coarse to pick out a home.
 const coarse = (degrees, round = Math.round) => round(degrees * 1000) / 1000;
 
+// The furthest that this moves a point, and so how much wider to ask.
+export const ROUNDING_METRES = 70;
+
 const coarsePoint = ({ lat, lon }) => ({ lat: coarse(lat), lon: coarse(lon) });
 
 const WRITERS = {

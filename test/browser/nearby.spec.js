@@ -1,5 +1,5 @@
 import { expect, test } from './support/index.js';
-import { MAP_CENTRE, panUntil } from './support/map.js';
+import { centreOf, dragFrom, MAP_CENTRE, panUntil } from './support/map.js';
 
 const FRESH_INSTALL = { settings: { firstLaunchDone: false } };
 
@@ -58,6 +58,23 @@ test('a pin opens its board, and Back finds Nearby as it was', async ({ app, pag
     await page.getByRole('button', { name: 'Back', exact: true }).click();
     await expect(rows(page).nth(1)).toBeInViewport();
   }
+});
+
+test('Back finds the list where it was scrolled to', async ({ app, page }) => {
+  await app.open('/nearby');
+  await expect(rows(page).nth(1)).toBeInViewport();
+  const heading = await centreOf(page.getByText('Stops near you'));
+  await dragFrom(page, { x: MAP_CENTRE.x, y: heading.y - 22 }, { x: 0, y: -300 });
+  await expect(async () => {
+    await page.mouse.move(MAP_CENTRE.x, 500);
+    await page.mouse.wheel(0, 400);
+    await expect(rows(page).nth(12)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ intervals: [100] });
+
+  await rows(page).nth(12).click();
+  await expect(page.getByText(/^Updated/)).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(rows(page).nth(12)).toBeInViewport();
 });
 
 test('panning loads the stops of the visible area', async ({ app, page }) => {

@@ -1,6 +1,7 @@
 import {
   Camera,
   GeoJSONSource,
+  Images,
   Layer,
   Map,
   Marker,
@@ -17,6 +18,7 @@ import {
 } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { PIN_IMAGES } from './pinImages';
 
 // MapLibre's own Animated.Marker renders through React on every frame; Reanimated does not.
 const AnimatedMarker = Animated.createAnimatedComponent(Marker);
@@ -75,6 +77,7 @@ export function MapCanvas({
       onRegionDidChange={({ nativeEvent: { bounds, zoom } }) => onSettle({ bounds, zoom })}
     >
       <Camera ref={camera} testID="map-camera" initialViewState={firstView} {...zoomRange} />
+      <Images images={PIN_IMAGES} />
       {children}
     </Map>
   );

@@ -1,9 +1,10 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { Layer, Map, Source, useMap } from '@vis.gl/react-maplibre';
 import maplibre from 'maplibre-gl';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useAnimatedReaction } from 'react-native-reanimated';
+import { PIN_IMAGES } from './pinImages';
+import 'maplibre-gl/dist/maplibre-gl.css';
 
 // Half the side of the square that the phone's map searches round a press.
 const THUMB_REACH = 22;
@@ -41,7 +42,12 @@ export function MapCanvas({
         fitBoundsOptions: { padding: firstView.padding },
       }}
       {...zoomRange}
-      interactive={interactive}
+      dragPan={interactive}
+      scrollZoom={interactive}
+      doubleClickZoom={interactive}
+      touchZoomRotate={interactive}
+      keyboard={interactive}
+      boxZoom={false}
       attributionControl={false}
       dragRotate={false}
       touchPitch={false}
@@ -55,6 +61,7 @@ export function MapCanvas({
       }
     >
       <CanvasSettings label={label} tileRequests={tileRequests} />
+      <PinImages />
       {children}
     </Map>
   );
@@ -72,6 +79,30 @@ function CanvasSettings({ label, tileRequests }) {
       headers: tileRequests && url.startsWith(tileRequests.prefix) ? tileRequests.headers : {},
     }));
   }, [map, label, tileRequests]);
+  return null;
+}
+
+const pinPictures = Object.entries(PIN_IMAGES).map(([name, { uri }]) => [
+  name,
+  Object.assign(new Image(), { src: uri }),
+]);
+
+// Each new style starts with no images.
+function PinImages() {
+  const map = useMap().current.getMap();
+  useEffect(() => {
+    function addLoaded() {
+      for (const [name, picture] of pinPictures) {
+        if (picture.naturalWidth > 0 && !map.hasImage(name)) map.addImage(name, picture);
+      }
+    }
+    const { unsubscribe } = map.on('styleimagemissing', addLoaded);
+    for (const [, picture] of pinPictures) picture.addEventListener('load', addLoaded);
+    return () => {
+      unsubscribe();
+      for (const [, picture] of pinPictures) picture.removeEventListener('load', addLoaded);
+    };
+  }, [map]);
   return null;
 }
 

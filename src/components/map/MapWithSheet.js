@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, motionMs, radius, shadows, space } from '../../config/theme';
+import { colours, radius, shadows, space } from '../../config/theme';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { Sheet } from '../Sheet';
 import { TransitMap } from './TransitMap';
@@ -15,7 +15,7 @@ const PEEK_HEIGHT = 112;
 const CREDIT_HEIGHT = 40;
 const HALF_PERCENT = 58;
 // The default spring counts frames, so it would crawl while a slow phone draws the map.
-const SNAP = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
+const SNAP = { duration: 250, easing: Easing.out(Easing.cubic) };
 const HALF = 1;
 const FULL = 2;
 

@@ -1,15 +1,15 @@
-import { useMemo } from 'react';
 import { lineColours } from '../../format/lineColours';
 import { LineAhead } from './LineAhead';
 import { MovingMarker } from './MapCanvas';
-import { decodePath } from './routePath';
 import { useVehicleMotion } from './useVehicleMotion';
 import { VehicleDisc } from './VehicleDisc';
 
 // `report` is a VehiclePosition. `travelled` is the metres of line behind a vehicle that is off it.
+// `runUp` is where the marker first appears, if not at the report itself.
 export function MovingVehicle({
   report,
-  polyline,
+  runUp,
+  path,
   travelled = 0,
   hurry,
   line,
@@ -17,15 +17,14 @@ export function MovingVehicle({
   tag,
   isStale,
 }) {
-  const path = useMemo(() => decodePath(polyline), [polyline]);
-  const motion = useVehicleMotion(path, report, hurry);
+  const motion = useVehicleMotion({ path, report, runUp, hurry });
   return (
     <>
       {path.length > 0 && (
         <LineAhead
           path={path}
           motion={motion}
-          startsAt={report.along ?? travelled}
+          startsAt={(runUp ?? report).along ?? travelled}
           colour={lineColours(line).fill}
         />
       )}

@@ -88,7 +88,7 @@ export function TransitMap({
       style={[
         styles.map,
         StyleSheet.flatten(style)?.height === undefined && styles.filling,
-        !interactive && styles.still,
+        !interactive && !onPinPress && styles.still,
         style,
       ]}
       onLayout={onLayout}

@@ -2,6 +2,7 @@ import { colord, extend } from 'colord';
 import mixPlugin from 'colord/plugins/mix';
 import { colours } from '../../config/theme';
 import { metresBetween, toLngLat, toPlace } from './geometry';
+import { PIN_IMAGES } from './pinImages';
 import { decodeLine } from './routePath';
 
 extend([mixPlugin]);
@@ -58,9 +59,14 @@ function pinLook({ selected, small, large, passed, mode, colour, alertSeverity }
   };
 }
 
+function pinImage({ selected, small, colour, mode, alertSeverity }) {
+  const isPlainStop = mode in PIN_IMAGES && !(selected || small || colour);
+  return isPlainStop && { image: alertSeverity in PIN_IMAGES ? alertSeverity : mode };
+}
+
 export function pinFeatures(pins) {
   const features = pins.map((pin) =>
-    feature('Point', toLngLat(pin), { id: pin.id, ...pinLook(pin) }),
+    feature('Point', toLngLat(pin), { id: pin.id, ...pinLook(pin), ...pinImage(pin) }),
   );
   return collection(features.sort((a, b) => a.properties.farRadius - b.properties.farRadius));
 }

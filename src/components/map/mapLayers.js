@@ -1,4 +1,5 @@
 import { colours } from '../../config/theme';
+import { PIN_PIXELS_A_POINT } from './pinImages';
 
 // From the bottom up. Android restores sources in no fixed order after a change of style, so each
 // group of layers is tied to an invisible shelf in the style.
@@ -69,9 +70,38 @@ const pinLayers = (id, filter) => [
   ),
 ];
 
+// Close up, a picture of the stop's mode takes the place of its dot.
+const PIN_PICTURES = {
+  id: 'pin-picture',
+  type: 'symbol',
+  minzoom: 13,
+  filter: ['has', 'image'],
+  layout: {
+    'icon-image': ['get', 'image'],
+    'icon-size': [
+      'interpolate',
+      ['linear'],
+      ['zoom'],
+      13,
+      0.62 / PIN_PIXELS_A_POINT,
+      16,
+      1.1 / PIN_PIXELS_A_POINT,
+    ],
+    'icon-allow-overlap': true,
+    'symbol-sort-key': ['get', 'radius'],
+  },
+};
+
 // Riders stand at their own stop, so it is drawn over their dot.
 export const PIN_LAYERS = [
-  ...onShelf('pins', pinLayers('pin')),
+  ...onShelf('pins', [
+    ...pinLayers('pin', ['!', PIN_PICTURES.filter]),
+    ...pinLayers('far-pin', PIN_PICTURES.filter).map((layer) => ({
+      ...layer,
+      maxzoom: PIN_PICTURES.minzoom,
+    })),
+    PIN_PICTURES,
+  ]),
   ...onShelf('selected', pinLayers('selected-pin', ['has', 'selected'])),
 ];
 

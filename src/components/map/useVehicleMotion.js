@@ -3,10 +3,10 @@ import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-nativ
 import { planGlide, poseAt } from './vehicleMotion';
 
 // The marker's pose, and its glide's progress, as shared values that change every frame without a React render.
-export function useVehicleMotion(path, report, hurry) {
-  const glide = useSharedValue(() => planGlide({ path, report }));
+export function useVehicleMotion({ path, report, runUp = report, hurry }) {
+  const glide = useSharedValue(() => planGlide({ path, report: runUp }));
   const progress = useSharedValue(1);
-  const planned = useRef({ path, report });
+  const planned = useRef({ path, report: runUp });
 
   useEffect(() => {
     const last = planned.current;

@@ -1,4 +1,4 @@
-import { toLngLat } from './geometry';
+import { toLngLat, toPlace } from './geometry';
 import { headingAlong, pathThrough, pointAlong } from './routePath';
 
 // A pose is where the marker is drawn: { lngLat, heading?, along? }, with `along` only while it is
@@ -92,6 +92,16 @@ export function planGlide({ path, report, drawn, previous, hurry }) {
   return isLeap
     ? restAt(frames.at(-1))
     : { frames, durationMs: hurry || isRejoining ? HURRIED_MS : durationMs };
+}
+
+// Where a marker starts, as a report, so that it is moving from the first frame: as far back along
+// the vehicle's last known drive as one glide covers. Undefined if no drive is known.
+export function runUpOf(path, { along, timestamp, previous }) {
+  if (path.length === 0 || !(previous?.along < along)) return undefined;
+  const gapMs = Date.parse(timestamp) - Date.parse(previous.timestamp);
+  const start =
+    along - ((along - previous.along) * LONGEST_GLIDE_MS) / Math.max(gapMs, LONGEST_GLIDE_MS);
+  return { ...toPlace(pointAlong(path, start)), along: start, timestamp: previous.timestamp };
 }
 
 // Runs on the phone's UI thread for every frame. `progress` goes from 0 to 1.

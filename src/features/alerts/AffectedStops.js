@@ -4,14 +4,21 @@ import { Button, Card, Divider, ListRow, MODE_ICONS, SectionLabel } from '../../
 import { TransitMap } from '../../components/map/TransitMap';
 import { space } from '../../config/theme';
 import { plural } from '../../format/words';
+import { useRiderLocation } from '../location/LocationProvider';
 
 const FIRST_ROWS = 10;
 const MORE_ROWS = 50;
 
 export function AffectedStops({ alert: { stops, severity }, onOpen }) {
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
+  const { position } = useRiderLocation();
   const pins = useMemo(
-    () => stops.map((stop) => ({ ...stop, alertSeverity: severity })),
+    () =>
+      stops.map((stop) => ({
+        ...stop,
+        alertSeverity: severity,
+        label: stops.length === 1 && stop.name,
+      })),
     [stops, severity],
   );
   if (stops.length === 0) return null;
@@ -22,6 +29,7 @@ export function AffectedStops({ alert: { stops, severity }, onOpen }) {
         <TransitMap
           label="Map of the affected stops"
           pins={pins}
+          rider={position}
           onPinPress={onOpen}
           interactive={false}
           style={styles.map}

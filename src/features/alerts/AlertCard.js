@@ -1,13 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Tappable, Text } from '../../components';
 import { colours, radius, space, tones } from '../../config/theme';
-import { sentence } from '../../format/words';
+import { dotted, sentence } from '../../format/words';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AlertLines } from './AlertLines';
 import { windowWords } from './alertPeriods';
 import { AlertStanding } from './AlertStanding';
 import { SEVERITIES } from './severities';
+import { useOpenAlert } from './useOpenAlert';
 
 const MOST_BADGES = 6;
+// A title this short is often just a place, such as "Leeds, Elland Road".
+const TERSE_TITLE_CHARACTERS = 40;
+
+function gistOf({ title, description }) {
+  if (title.length > TERSE_TITLE_CHARACTERS) return '';
+  const rest = description.startsWith(title) ? description.slice(title.length) : description;
+  const repeatsTitle = /^(\.|$)/.test(rest);
+  return (repeatsTitle ? rest.slice(1) : description).replace(/\s+/g, ' ').trim();
+}
 
 function spokenLines(lines) {
   const names = lines.slice(0, MOST_BADGES).map((line) => line.name);
@@ -15,8 +26,14 @@ function spokenLines(lines) {
   return names.length > 0 && `affects ${sentence(...names)}${more > 0 ? ` and ${more} more` : ''}`;
 }
 
-export function AlertCard({ alert, now, isUnread, onPress }) {
-  const where = alert.stopNames?.filter((name) => !alert.title.includes(name)).join(' and ');
+// `stopName` is the stop that the rider is already looking at.
+export function AlertCard({ alert, stopName, now, isUnread }) {
+  const openAlert = useOpenAlert();
+  const hasLargeText = useHasLargeText();
+  const where = alert.stopNames
+    ?.filter((name) => name !== stopName && !alert.title.includes(name))
+    .join(' and ');
+  const detail = dotted(where && `At ${where}`, gistOf(alert));
   const label = sentence(
     isUnread && 'Unread',
     `${SEVERITIES[alert.severity].word}: ${alert.title}`,
@@ -28,18 +45,23 @@ export function AlertCard({ alert, now, isUnread, onPress }) {
     <Card style={styles.card}>
       <Tappable
         label={label}
-        onPress={onPress}
+        onPress={() => openAlert(alert)}
         style={[styles.face, { borderLeftColor: tones[alert.severity].colour }]}
       >
         <AlertStanding alert={alert} now={now}>
           {isUnread && <View style={styles.unread} />}
         </AlertStanding>
-        <Text variant="heading" numberOfLines={3}>
+        <Text variant="heading" numberOfLines={hasLargeText ? 6 : 3}>
           {alert.title}
         </Text>
-        {Boolean(where) && (
-          <Text variant="detail" colour={colours.muted}>
-            At {where}
+        {Boolean(detail) && (
+          <Text
+            variant="detail"
+            colour={colours.muted}
+            numberOfLines={hasLargeText ? 4 : 2}
+            style={styles.detail}
+          >
+            {detail}
           </Text>
         )}
         <AlertLines lines={alert.lines} most={MOST_BADGES} />
@@ -51,5 +73,6 @@ export function AlertCard({ alert, now, isUnread, onPress }) {
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.lg, marginBottom: space.sm },
   face: { borderLeftWidth: 4, padding: space.md, gap: space.sm },
+  detail: { marginTop: -space.xs },
   unread: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colours.action },
 });

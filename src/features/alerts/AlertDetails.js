@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, SectionLabel, Text } from '../../components';
 import { colours, radius, space } from '../../config/theme';
 import { toMs } from '../../format/time';
-import { dotted } from '../../format/words';
 import { openLink } from '../../services/openLink';
 import { AlertLines } from './AlertLines';
 import { currentPeriod, dateAndTime, periodWords } from './alertPeriods';
 import { AlertStanding } from './AlertStanding';
+import { Prose } from './Prose';
 
 function LinkButton({ url, label }) {
-  const site = url.split('/')[2].replace(/^www\./, '');
+  const site = url.split(/[/?#]+/)[1].replace(/^www\./, '');
   return (
     <Button
+      role="link"
       variant="secondary"
       small
       icon={ExternalLink}
@@ -33,25 +34,21 @@ export function AlertDetails({ alert, now }) {
         </Text>
         <AlertLines lines={alert.lines} />
         {Boolean(alert.description) && alert.description !== alert.title && (
-          <Text variant="prose" selectable>
-            {alert.description}
-          </Text>
+          <Prose text={alert.description} />
         )}
         {Boolean(alert.advice) && (
           <View style={styles.advice}>
             <Text variant="label" colour={colours.actionDeep}>
               Advice
             </Text>
-            <Text variant="prose" selectable>
-              {alert.advice}
-            </Text>
+            <Prose text={alert.advice} />
           </View>
         )}
         {alert.links.map((link) => (
           <LinkButton key={link.url} {...link} />
         ))}
         <Text variant="detail" colour={colours.muted}>
-          {dotted(`From ${alert.source}`, `Updated ${dateAndTime(alert.updatedAt, now)}`)}
+          {`Source: ${alert.source}\nUpdated ${dateAndTime(alert.updatedAt, now)}`}
         </Text>
       </View>
       <SectionLabel>When</SectionLabel>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { Tappable, Text } from '../../components';
@@ -9,10 +8,11 @@ import { AlertMark } from './AlertMark';
 import { inOrder } from './alertOrder';
 import { isInForce } from './alertPeriods';
 import { SEVERITIES } from './severities';
+import { useOpenAlert } from './useOpenAlert';
 
 // The worst alert in force, on one line, for a screen whose job is something else.
 export function AlertLine({ alerts = [], style }) {
-  const navigation = useNavigation();
+  const openAlert = useOpenAlert();
   const now = useNow(MINUTE_MS);
   const [worst] = inOrder(alerts, now);
   if (!worst || !isInForce(worst, now)) return null;
@@ -20,7 +20,7 @@ export function AlertLine({ alerts = [], style }) {
   return (
     <Tappable
       label={`${SEVERITIES[worst.severity].word}: ${worst.title}`}
-      onPress={() => navigation.navigate('AlertDetail', { alertId: worst.id })}
+      onPress={() => openAlert(worst)}
       style={[styles.line, { backgroundColor: tint }, style]}
     >
       <AlertMark severity={worst.severity} size={18} />

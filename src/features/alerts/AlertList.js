@@ -1,7 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { SectionList, StyleSheet } from 'react-native';
-import { ConnectionBar, LoadingRows, NoAnswer, Notice, SectionLabel, Text } from '../../components';
+import {
+  ConnectionBar,
+  LoadingRows,
+  NoAnswer,
+  Notice,
+  retryOf,
+  SectionLabel,
+  Text,
+} from '../../components';
 import { colours, space } from '../../config/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { AlertCard } from './AlertCard';
@@ -10,8 +17,7 @@ import { COULD_NOT_CHECK, NoAlerts } from './NoAlerts';
 import { useIsUnread } from './readAlerts';
 
 // Sections of alerts, with what their `queries` could and could not check.
-export function AlertList({ sections, queries, now }) {
-  const navigation = useNavigation();
+export function AlertList({ sections, queries, stopName, now }) {
   const isUnread = useIsUnread();
   const refetch = () => Promise.all(queries.map((query) => query.refetch()));
   const pull = usePullToRefresh(refetch);
@@ -21,12 +27,13 @@ export function AlertList({ sections, queries, now }) {
   const answered = queries.filter((query) => query.data && query !== refused);
   const coverage = coverageOf(answered.map((query) => query.data));
   const couldNotCheck = Boolean(offline || withProblem('failed')) || coverage.state === 'failed';
-  const retry = { label: 'Retry', onPress: refetch, busy: queries.some((q) => q.isFetching) };
+  const retry = retryOf({ refetch, isFetching: queries.some((query) => query.isFetching) });
   const hasAlerts = sections.length > 0;
 
   function renderEmpty() {
     // An earlier answer with no alerts in it is no all-clear for now.
-    if (!couldNotCheck && queries.some((q) => !q.problem && (q.isLoading || q.isPrevious))) {
+    const isAwaited = (query) => !query.problem && (query.isLoading || query.isPrevious);
+    if (!couldNotCheck && queries.some(isAwaited)) {
       return <LoadingRows label="Loading alerts" />;
     }
     if (refused && queries.length === 1) return <NoAnswer query={refused} subject="alerts" />;
@@ -52,12 +59,7 @@ export function AlertList({ sections, queries, now }) {
         contentContainerStyle={styles.content}
         renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
         renderItem={({ item }) => (
-          <AlertCard
-            alert={item}
-            now={now}
-            isUnread={isUnread(item)}
-            onPress={() => navigation.navigate('AlertDetail', { alertId: item.id })}
-          />
+          <AlertCard alert={item} now={now} isUnread={isUnread(item)} stopName={stopName} />
         )}
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from '../../components';
-import { colours, radius, space, tones } from '../../config/theme';
+import { CountBadge, IconButton } from '../../components';
+import { colours, tones } from '../../config/theme';
 import { MINUTE_MS } from '../../format/time';
 import { plural } from '../../format/words';
 import { useNow } from '../../hooks/useNow';
@@ -38,33 +38,11 @@ export function BoardAlertsButton({ stopId, alerts = [], feed }) {
   return (
     <View>
       <IconButton icon={icon} colour={colour} label={label} onPress={open} />
-      {Boolean(badge) && (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colour }]}>
-          <Text
-            variant="caption"
-            weight="bold"
-            colour={colours.surface}
-            maxFontSizeMultiplier={1.2}
-          >
-            {badge}
-          </Text>
-        </View>
-      )}
+      {Boolean(badge) && <CountBadge count={badge} colour={colour} style={styles.badge} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colours.surface,
-    pointerEvents: 'none',
-  },
+  badge: { top: 0, right: 0 },
 });

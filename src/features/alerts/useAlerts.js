@@ -1,12 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useEarlierAnswer } from '../../hooks/useEarlierAnswer';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { ROUNDING_METRES } from '../../services/coarsePositions';
 import { useFavouriteStopIds } from '../favourites/favouritesStore';
 import { useRiderLocation } from '../location/LocationProvider';
 
 // The server reads its feeds once a minute.
 const REFRESH_MS = 60_000;
 const NEARBY_METRES = 5000;
-const ROUNDING_METRES = 70;
 
 function useAlertList(options) {
   return useServerQuery({ path: '/alerts', everyMs: REFRESH_MS, keepPrevious: true, ...options });
@@ -22,15 +22,11 @@ export function useAlert(alertId) {
     path: `/alerts/${encodeURIComponent(alertId)}`,
     everyMs: REFRESH_MS,
   });
-  const queryClient = useQueryClient();
-  if (query.data) return query;
-  for (const [, answer] of queryClient.getQueriesData({})) {
-    const listed = answer?.body?.alerts?.find(({ id }) => id === alertId);
-    if (listed) {
-      return { ...query, data: { alert: { ...listed, stops: [] } }, updatedAt: answer.receivedAt };
-    }
-  }
-  return query;
+  const { found, receivedAt } = useEarlierAnswer(({ alerts }) =>
+    alerts?.find(({ id }) => id === alertId),
+  );
+  if (query.data || !found) return query;
+  return { ...query, data: { alert: found }, updatedAt: receivedAt };
 }
 
 // The alerts at the rider's favourites and around them. `queries` has those that could be asked.

@@ -1,15 +1,14 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { LineBadge, Tappable, Text } from '../../components';
 import { colours, space } from '../../config/theme';
-import { lineOf } from '../../format/lineColours';
+import { lineColours, lineOf } from '../../format/lineColours';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AlertMark } from '../alerts/AlertMark';
 import { DepartureTime } from './DepartureTime';
 import { departureSentence, detailParts } from './departureWords';
-
-// A wider badge, such as a train operator's on a small phone, would squeeze the destination.
-const MAX_BADGE_SHARE = 0.225;
+import { rowLayout } from './rowLayout';
 
 const TONE_COLOURS = { strong: colours.ink, warning: colours.warning, severe: colours.severe };
 
@@ -55,12 +54,16 @@ function Destination({ state: { departure, status }, small }) {
 }
 
 // `small` is for a row in a card.
-export function DepartureRow({ state, stopMode, badgeWidth, small, onPress }) {
+function Row({ state, stopMode, badgeWidth, small, onPress }) {
   const { departure, status } = state;
   const isStacked = useHasLargeText();
-  const width = useWindowDimensions().width - (small ? 2 * space.lg : 0);
-  const isBadgeBelow = !isStacked && badgeWidth > width * MAX_BADGE_SHARE;
+  const rowWidth = useWindowDimensions().width - (small ? 2 * space.lg : 0);
   const line = lineOf(departure);
+  const allParts = detailParts(state, stopMode);
+  const { badge, parts } = isStacked
+    ? { badge: 'above', parts: allParts }
+    : rowLayout({ parts: allParts, line, badgeWidth, rowWidth });
+  const time = <DepartureTime state={state} size={small ? 'small' : 'row'} inline={isStacked} />;
   const Frame = onPress ? Tappable : View;
   const asButton = onPress && {
     label: departureSentence(state, stopMode),
@@ -73,18 +76,25 @@ export function DepartureRow({ state, stopMode, badgeWidth, small, onPress }) {
       style={[styles.row, small && !isStacked && styles.small]}
       {...asButton}
     >
-      <View testID={departure.tripId} style={isStacked ? styles.stacked : styles.sideBySide}>
-        {!isBadgeBelow && (
-          <LineBadge line={line} small={small} width={isStacked ? undefined : badgeWidth} />
+      <View testID={departure.tripId} style={!isStacked && styles.sideBySide}>
+        {badge === 'above' && (
+          <View style={styles.headline}>
+            <LineBadge line={line} small={small} />
+            {time}
+          </View>
         )}
-        <View style={[styles.words, isStacked ? styles.wide : styles.fills]}>
+        {badge === 'beside' && <LineBadge line={line} small={small} width={badgeWidth} />}
+        <View style={[styles.words, !isStacked && styles.fills]}>
           <Destination state={state} small={small} />
           <View style={styles.details}>
-            {isBadgeBelow && <LineBadge line={line} small />}
-            <Detail parts={detailParts(state, stopMode)} />
+            {badge === 'below' && <LineBadge line={line} small />}
+            {badge === 'icon' && (
+              <LineBadge line={{ mode: line.mode, colour: lineColours(line).fill }} small />
+            )}
+            <Detail parts={parts} />
           </View>
         </View>
-        <DepartureTime state={state} size={small ? 'small' : 'row'} inline={isStacked} />
+        {!isStacked && time}
       </View>
       {Boolean(departure.remark) && (
         <Text variant="detail" colour={status === 'cancelled' ? colours.muted : colours.warning}>
@@ -95,13 +105,25 @@ export function DepartureRow({ state, stopMode, badgeWidth, small, onPress }) {
   );
 }
 
+// A state is worked out afresh every second, but seldom reads differently.
+const whatShows = ({ state: { departure, status, note, reading }, ...props }) => ({
+  ...props,
+  departure,
+  status,
+  note,
+  time: reading.text,
+});
+
+export const DepartureRow = memo(Row, (before, after) =>
+  shallow(whatShows(before), whatShows(after)),
+);
+
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 10 },
   small: { paddingVertical: 6 },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { gap: space.xxs },
-  stacked: { alignItems: 'flex-start' },
-  wide: { alignSelf: 'stretch' },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   fills: { flex: 1 },
   shrinks: { flexShrink: 1 },
   destination: { flexDirection: 'row', alignItems: 'center', gap: 6 },

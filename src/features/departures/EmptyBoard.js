@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -12,16 +11,11 @@ import { emptyBoardWords } from './boardWords';
 import { departureState } from './departureState';
 
 function WorstAlert({ alerts = [], now }) {
-  const navigation = useNavigation();
   const [worst] = inOrder(alerts, now);
   if (!worst) return null;
   return (
     <View style={styles.alert}>
-      <AlertCard
-        alert={worst}
-        now={now}
-        onPress={() => navigation.navigate('AlertDetail', { alertId: worst.id })}
-      />
+      <AlertCard alert={worst} now={now} />
     </View>
   );
 }

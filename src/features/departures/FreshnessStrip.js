@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionBar, Notice, Text } from '../../components';
-import { colours, space, TOUCH_SIZE } from '../../config/theme';
+import { colours, space, textScale, TOUCH_SIZE } from '../../config/theme';
 import { clockTimeAndDay, MINUTE_MS } from '../../format/time';
 import { useNow } from '../../hooks/useNow';
 import { FEED_WORDS } from './boardWords';
@@ -19,11 +19,16 @@ export function FreshnessStrip({ query, feed, label }) {
   if (FEED_WORDS[feed]) return <Notice text={FEED_WORDS[feed]} {...FEED_LOOKS[feed]} />;
   return (
     <View style={styles.strip}>
-      <Text variant="label" colour={colours.muted}>
+      <Text variant="label" maxFontSizeMultiplier={textScale.bar} colour={colours.muted}>
         {label}
       </Text>
       {Boolean(query.updatedAt) && (
-        <Text variant="caption" weight="regular" colour={colours.muted}>
+        <Text
+          variant="caption"
+          weight="regular"
+          maxFontSizeMultiplier={textScale.bar}
+          colour={colours.muted}
+        >
           {`Updated ${clockTimeAndDay(query.updatedAt, now)}`}
         </Text>
       )}

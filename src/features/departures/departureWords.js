@@ -1,11 +1,10 @@
 import { MODES } from '../../format/modes';
-import { clockTime, MINUTE_MS, toMs } from '../../format/time';
+import { clockTime, isLate } from '../../format/time';
 import { plural, sentence } from '../../format/words';
 
 const CLOSE_STOPS = 5;
-const NOTICEABLY_LATE_MS = 2 * MINUTE_MS;
 
-const plain = (text) => text && { text };
+const extra = (text) => text && { text, isExtra: true };
 const warning = (text) => ({ text, tone: 'warning' });
 
 function platformPart({ platform, platformChanged, mode }) {
@@ -25,11 +24,11 @@ function signalPart({ note, departure }) {
 
 // A train is known by its timetabled time, so its row gives that even when it is punctual.
 function timetabledPart({ note, time, reading, departure: { scheduledTime, mode } }) {
-  const isLate = note === 'delay_unknown' || time - toMs(scheduledTime) >= NOTICEABLY_LATE_MS;
-  if (!scheduledTime || !(isLate || mode === 'rail')) return undefined;
+  const isDelayed = note === 'delay_unknown' || isLate(time, scheduledTime);
+  if (!scheduledTime || !(isDelayed || mode === 'rail')) return undefined;
   const timetabled = clockTime(scheduledTime);
   const spoken = `timetabled for ${timetabled}`;
-  if (isLate) return { ...warning(`Was ${timetabled}`), spoken };
+  if (isDelayed) return { ...warning(`Was ${timetabled}`), spoken, isExtra: mode !== 'rail' };
   return reading.text !== timetabled && { text: timetabled, tone: 'strong', spoken };
 }
 
@@ -38,7 +37,7 @@ function closenessPart({ status, departure: { stopsAway } }) {
     status === 'live' &&
     stopsAway > 0 &&
     stopsAway <= CLOSE_STOPS &&
-    plain(`${plural(stopsAway, 'stop')} away`)
+    extra(`${plural(stopsAway, 'stop')} away`)
   );
 }
 
@@ -48,6 +47,7 @@ function nextOfLinePart({ nextOfLine, routeShortName, mode }) {
 }
 
 // The words under a row's destination, with what matters most to a rider first.
+// One that `isExtra` may be left out where there is no room.
 export function detailParts(state, stopMode) {
   const { departure } = state;
   const isReplacement = stopMode === 'rail' && departure.mode === 'bus';
@@ -59,7 +59,7 @@ export function detailParts(state, stopMode) {
           isReplacement && warning('Replacement bus'),
           timetabledPart(state),
           platformPart(departure),
-          plain(departure.direction),
+          extra(departure.direction),
           signalPart(state),
           !departure.mayNotStop && closenessPart(state),
         ];

@@ -1,14 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEarlierAnswer } from '../../hooks/useEarlierAnswer';
 
-// The stop as Nearby or Search listed it, so that its board has a name before it loads.
+// The stop as an earlier screen gave it, so that the next has its name at once.
 export function useListedStop(stopId) {
-  const queryClient = useQueryClient();
-  const [stop] = useState(() =>
-    queryClient
-      .getQueriesData({ queryKey: ['server'] })
-      .flatMap(([, answer]) => answer?.body.stops ?? answer?.body.results ?? [])
-      .find(({ id, mode }) => id === stopId && mode),
-  );
-  return stop;
+  const isWanted = (stop) => stop?.id === stopId && stop.mode;
+  return useEarlierAnswer(({ stops, results, stop }) => (stops ?? results ?? [stop]).find(isWanted))
+    .found;
 }

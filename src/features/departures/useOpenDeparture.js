@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
-export function useOpenDeparture() {
+// `how` is the navigation method: 'replace' leaves no way back to this screen.
+export function useOpenDeparture(how = 'navigate') {
   const navigation = useNavigation();
-  return ({ status, departure: { tripId, stopId, seq } }) =>
-    navigation.navigate(status === 'live' ? 'Tracking' : 'TripStops', { tripId, stopId, seq });
+  return useCallback(
+    ({ status, departure: { tripId, stopId, seq } }) =>
+      navigation[how](status === 'live' ? 'Tracking' : 'TripStops', { tripId, stopId, seq }),
+    [navigation, how],
+  );
 }

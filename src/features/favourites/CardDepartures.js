@@ -5,8 +5,8 @@ import { useNow } from '../../hooks/useNow';
 import { emptyBoardWords, FEED_WORDS } from '../departures/boardWords';
 import { DepartureRow } from '../departures/DepartureRow';
 import { currentDepartures } from '../departures/departureState';
-import { CARD_DEPARTURES } from './lastBoardsStore';
 
+const CARD_DEPARTURES = 3;
 // Slower than a board's tick, as fifty cards may be counting.
 const TICK_MS = 5000;
 

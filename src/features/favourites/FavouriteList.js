@@ -35,7 +35,8 @@ export function FavouriteList({ favourites }) {
         panGesture={verticalPan}
         onReorder={drop}
         cellAnimations={SOLID_WHILE_DRAGGED}
-        initialNumToRender={5}
+        initialNumToRender={3}
+        windowSize={5}
         contentContainerStyle={styles.cards}
       />
     </>

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { createDeviceStore, listOf } from '../../services/deviceStore';
 
-export const MAX_FAVOURITES = 50;
+const MAX_FAVOURITES = 50;
 
 // The stop's id is all that cannot be made again, so an entry that still has one is mended.
 const favourite = z.object({

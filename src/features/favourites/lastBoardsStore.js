@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { MODES } from '../../format/modes';
-import { toMs } from '../../format/time';
 import { createDeviceStore, listOf } from '../../services/deviceStore';
 import { useFavourites } from './favouritesStore';
-
-export const CARD_DEPARTURES = 3;
 
 const mode = z.enum(Object.keys(MODES));
 
@@ -39,26 +36,9 @@ export function keepBoard({ alerts, alertFeed, ...board }, now) {
   store([board], now);
 }
 
-function asTimetabled({ expectedTime, liveUntil, stopsAway, note, ...departure }) {
-  return { ...departure, isRealtime: false, keepUntil: departure.scheduledTime };
-}
-
-// A card brings three rows. Later ones from a fuller board still serve as a timetable when offline.
-function withLaterRows(card, held) {
-  const last = card.departures[CARD_DEPARTURES - 1];
-  const later = (held?.departures ?? []).filter(
-    ({ tripId, scheduledTime }) =>
-      toMs(scheduledTime) > toMs(last?.expectedTime ?? last?.scheduledTime) &&
-      !card.departures.some((row) => [row.tripId, row.timetabledTripId].includes(tripId)),
-  );
-  const { lines, callingPoints, opposite } = held ?? {};
-  return {
-    lines,
-    callingPoints,
-    opposite,
-    ...card,
-    departures: [...card.departures, ...later.map(asTimetabled)],
-  };
+// A card lacks what a board's header offers, so that is carried over.
+function withHeader(card, { lines, callingPoints, opposite } = {}) {
+  return { lines, callingPoints, opposite, ...card };
 }
 
 export function keepCards({ stopIds, boards, updatedAt }, now) {
@@ -66,7 +46,7 @@ export function keepCards({ stopIds, boards, updatedAt }, now) {
   const missing = stopIds.filter((stopId) => !boardOf({ boards }, stopId));
   const saved = useLastBoards.getState();
   store(
-    boards.map((card) => withLaterRows({ ...card, updatedAt }, boardOf(saved, card.stop.id))),
+    boards.map((card) => withHeader({ ...card, updatedAt }, boardOf(saved, card.stop.id))),
     now,
   );
   if (String(missing) !== String(saved.goneStopIds))

@@ -5,13 +5,20 @@ import { BOARD_REFRESH_MS } from '../departures/useBoard';
 import { useFavouriteStopIds } from './favouritesStore';
 import { keepCards, useLastBoards } from './lastBoardsStore';
 
+// A card shows 3 rows, and the rest keep it going offline. A long list shares this many in all.
+const ROWS_IN_A_CALL = 400;
+const ROWS_IN_A_BOARD = 20;
+
 // One call refreshes every card. The cards themselves read the saved boards, online or not.
 export function useFavouriteBoards() {
   const { serverClock } = useServices();
   const stopIds = useFavouriteStopIds();
   const query = useServerQuery({
     path: '/departures',
-    params: { stopIds },
+    params: {
+      stopIds,
+      rows: Math.min(ROWS_IN_A_BOARD, Math.floor(ROWS_IN_A_CALL / stopIds.length)),
+    },
     everyMs: BOARD_REFRESH_MS,
   });
 

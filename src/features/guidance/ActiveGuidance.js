@@ -3,31 +3,29 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Dialog, Text } from '../../components';
-import { colours, space } from '../../config/theme';
+import { Button, ButtonFooter, Dialog, Text } from '../../components';
+import { colours, space, textScale } from '../../config/theme';
 import { clockTimeAndDay } from '../../format/time';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { JourneyMap } from '../planner/JourneyMap';
 import { useFormatDistance } from '../settings/useFormatDistance';
-import { currentStep, expectedArrival, isOffWalk, nextSession } from './guidanceModel';
+import { currentStep, expectedArrival, nextSession } from './guidanceModel';
 import { GuidanceNotice } from './GuidanceNotice';
 import { advanceGuidance, endGuidance } from './guidanceStore';
+import { isOffWalk } from './replanModel';
 import { StepCard } from './StepCard';
 import { instructionOf } from './stepWords';
 import { useGuidance } from './useGuidance';
-
-// The header does not scroll, so its text grows less than the card's.
-const HEADER_TEXT_SCALE = 1.4;
 
 function Header({ situation }) {
   const { itinerary, now } = situation;
   return (
     <View style={styles.header}>
       <View style={styles.fill}>
-        <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
+        <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={textScale.bar}>
           {itinerary.legs.at(-1).toName}
         </Text>
-        <Text variant="detail" colour={colours.muted} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
+        <Text variant="detail" colour={colours.muted} maxFontSizeMultiplier={textScale.bar}>
           {`Arrive about ${clockTimeAndDay(expectedArrival(situation), now)}`}
         </Text>
       </View>
@@ -83,10 +81,9 @@ export function ActiveGuidance({ itinerary, session }) {
         findsRider={isOffWalk(guidance.situation)}
         style={styles.map}
       />
-      <View style={styles.foot}>
+      <ButtonFooter label="Next" onPress={advanceGuidance}>
         {!hasLargeText && <StepAfter situation={guidance.situation} />}
-        <Button label="Next" onPress={advanceGuidance} />
-      </View>
+      </ButtonFooter>
       <LeaveQuestion />
     </View>
   );
@@ -106,12 +103,6 @@ const styles = StyleSheet.create({
   },
   step: { flexGrow: 0 },
   map: { minHeight: 120 },
-  foot: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colours.border,
-  },
+
   answers: { gap: space.sm, padding: space.lg, paddingTop: 0 },
 });

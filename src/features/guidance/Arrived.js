@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components';
 import { colours } from '../../config/theme';
@@ -8,20 +8,17 @@ import { endGuidance } from './guidanceStore';
 export function Arrived({ itinerary }) {
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={CircleCheck}
-          tone="live"
-          title="You've arrived"
-          text={itinerary.legs.at(-1).toName}
-          action={{ label: 'Done', onPress: endGuidance }}
-        />
-      </ScrollView>
+      <EmptyState
+        icon={CircleCheck}
+        tone="live"
+        title="You've arrived"
+        text={itinerary.legs.at(-1).toName}
+        action={{ label: 'Done', onPress: endGuidance }}
+      />
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.surface },
-  content: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ConnectionBar, Notice } from '../../components';
+import { locationTrouble } from '../location/locationTrouble';
 import { NO_ROUTE, planFailure } from '../planner/planWords';
 import { isPrecise } from './legGeometry';
 import { rideName } from './stepWords';
@@ -46,8 +47,8 @@ export function GuidanceNotice({ guidance }) {
 
   const detail = 'Tap Next as you finish each step.';
   if (rider.permission !== 'granted') {
-    const action = { label: 'Enable location', onPress: rider.enable };
-    return <Notice icon={LocateOff} text="Location is off" detail={detail} action={action} />;
+    const { title, action } = locationTrouble(rider);
+    return <Notice icon={LocateOff} text={title} detail={detail} action={action} />;
   }
   if (rider.failed || (rider.position && !isPrecise(rider.position))) {
     return <Notice icon={LocateOff} text="We can't tell exactly where you are" detail={detail} />;

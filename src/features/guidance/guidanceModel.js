@@ -1,4 +1,4 @@
-// The rules of guidance, bar the reminder's. Times are epoch milliseconds on the server's clock.
+// How guidance moves from step to step. Times are epoch milliseconds on the server's clock.
 //
 // A situation is { itinerary, session, trips, position, now }: `trips` holds the latest known Trip
 // of a ride by its id, and `position` is the rider's last fix, with the time it was `seenAt`.
@@ -8,12 +8,10 @@ import { isRide, isWalk } from '../planner/legs';
 import { ARRIVAL_METRES, isAt, isPrecise, passesTwice, progressOn } from './legGeometry';
 import { followedTripId, rideStatus } from './rideStatus';
 
-const OFF_WALK_MS = 30_000;
 // Being this far along the vehicle's line, once it is due away, shows that the rider is on it.
 const ABOARD_METRES = 150;
 // Before then it takes more: the rider may have caught an earlier one, or may just be strolling.
 const EARLY_ABOARD_METRES = 800;
-const MISSED_AFTER_MS = 90_000;
 const OVERDUE_MS = MINUTE_MS;
 const RESUMABLE_MS = 180 * MINUTE_MS;
 
@@ -86,7 +84,7 @@ function isAboard({ ride, status }, { position, now }) {
 }
 
 // Underground, the last fix stays at the station's door.
-const cannotLocate = (ride, position) =>
+export const cannotLocate = (ride, position) =>
   !isPrecise(position) || ride.mode === 'subway' || ride.mode === 'metro';
 
 // Where a ride comes the same way twice, a position counts only once the vehicle is nearly there.
@@ -135,47 +133,4 @@ export function isStepDone(situation) {
   const isOnRoute =
     !cannotLocate(ride, position) && progressOn(ride, position)?.left > ABOARD_METRES;
   return !isOnRoute && (status.hasArrived || isPastByTimetable(status.arrivesAt));
-}
-
-export function isOffWalk(situation) {
-  const { kind, leg } = currentStep(situation);
-  return kind === 'walk' && isPrecise(situation.position) && !progressOn(leg, situation.position);
-}
-
-function isLeftBehind({ ride, status }, { position }) {
-  return status.hasLeft && isAt(position, ride.from) && !cannotLocate(ride, position);
-}
-
-// Why a new plan is worth offering: 'strayed', 'missed' or null.
-export function replanReason(situation, offWalkSince) {
-  const { now } = situation;
-  if (offWalkSince !== null && now - offWalkSince >= OFF_WALK_MS) return 'strayed';
-  const step = currentStep(situation);
-  if (!step.status?.hasLeft) return null;
-  const isLongGone = now > step.status.leavesAt + MISSED_AFTER_MS;
-  return step.kind === 'walk' || (isLongGone && isLeftBehind(step, situation)) ? 'missed' : null;
-}
-
-// The first ride still ahead that will no longer take the rider where the plan says.
-export function cancelledRide({ itinerary, session, trips, now }) {
-  return itinerary.legs.slice(session.currentLegIndex).find((leg, ahead) => {
-    if (isWalk(leg)) return false;
-    const status = rideStatus(leg, trips[followedTripId(leg)], now);
-    const isBoarded = ahead === 0 && session.currentStep === RIDING_STEP;
-    return status.cannotAlight || (status.cannotBoard && !isBoarded);
-  });
-}
-
-// Where a new plan starts. A rider on a sound vehicle stays on it, as the ride to `keep`.
-export function replanStart(situation) {
-  const { position } = situation;
-  const step = currentStep(situation);
-  const { kind, leg, status } = step;
-  if (kind === 'ride' && !status.cannotAlight && !isLeftBehind(step, situation)) {
-    const from = { ...leg.to, name: leg.toName, stopId: leg.toStopId };
-    return { from, after: status.arrivesAt + 2 * MINUTE_MS, keep: leg };
-  }
-  return position
-    ? { position }
-    : { from: { ...leg.from, name: leg.fromName, stopId: leg.fromStopId } };
 }

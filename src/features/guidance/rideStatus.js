@@ -1,7 +1,5 @@
-import { MINUTE_MS, toMs } from '../../format/time';
+import { isLate, toMs } from '../../format/time';
 import { findCall, stopsAway, timingOf } from '../trips/tripProgress';
-
-const LATE_MS = 2 * MINUTE_MS;
 
 // A Tube train or London bus is followed under an id of its own.
 export const followedTripId = (ride) => ride.liveTripId ?? ride.tripId;
@@ -13,7 +11,7 @@ function asDeparture(scheduledTime, { expectedTime, note }, { liveUntil, state }
     expectedTime,
     liveUntil,
     isRealtime: Boolean(liveUntil && (expectedTime || note === 'delay_unknown')),
-    status: toMs(expectedTime) - toMs(scheduledTime) >= LATE_MS ? 'delayed' : 'on_time',
+    status: isLate(expectedTime, scheduledTime) ? 'delayed' : 'on_time',
     note: note ?? (state === 'signal_lost' ? 'no_signal' : undefined),
   };
 }

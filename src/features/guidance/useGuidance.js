@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { currentStep, isOffWalk, isStepDone, replanReason } from './guidanceModel';
+import { currentStep, isStepDone } from './guidanceModel';
+import { isOffWalk, replanReason } from './replanModel';
 import { advanceGuidance } from './guidanceStore';
 import { useAlightingReminder } from './useAlightingReminder';
 import { useReplan } from './useReplan';

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { fetchPlan } from '../planner/fetchPlan';
 import { currentPlace } from '../planner/planForm';
-import { cancelledRide, replanStart, RIDING_STEP } from './guidanceModel';
+import { RIDING_STEP } from './guidanceModel';
+import { cancelledRide, replanStart } from './replanModel';
 import { startGuidance } from './guidanceStore';
 
 // Plans afresh and guides along the best answer: when asked, and by itself when a ride is cancelled.

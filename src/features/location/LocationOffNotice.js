@@ -3,16 +3,17 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../components';
 import { space } from '../../config/theme';
 import { useRiderLocation } from './LocationProvider';
+import { locationTrouble } from './locationTrouble';
 
 // Offers location on a screen that works without it. `gain` says what it would add.
 export function LocationOffNotice({ gain }) {
-  const { permission, enable } = useRiderLocation();
-  if (permission === 'granted') return null;
-  const action = { label: 'Enable location', onPress: enable };
+  const rider = useRiderLocation();
+  if (rider.permission === 'granted') return null;
+  const { title, action } = locationTrouble(rider);
   return (
     <Notice
       icon={LocateOff}
-      text="Location is off"
+      text={title}
       detail={gain}
       action={action}
       rounded

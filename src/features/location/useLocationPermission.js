@@ -24,7 +24,6 @@ export function useLocationPermission() {
     }
     return {
       permission: answer.status,
-      canAskAgain: answer.canAskAgain,
       request,
       enable: answer.canAskAgain ? request : () => location.openSettings(),
     };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useIsForeground } from '../../hooks/useIsForeground';
 
@@ -13,6 +13,7 @@ export function useWatchedPosition({ isAllowed, precise }) {
   const isForeground = useIsForeground();
   const [fix, setFix] = useState(NO_FIX_YET);
   const [attempt, setAttempt] = useState(0);
+  const promptedAttempt = useRef();
 
   useEffect(() => {
     if (!isAllowed) return undefined;
@@ -22,8 +23,12 @@ export function useWatchedPosition({ isAllowed, precise }) {
     }
     const fail = () => setFix((last) => (last.position ? last : { position: null, failed: true }));
     const timer = setTimeout(fail, FIX_TIMEOUT_MS);
+    // Android's "turn on location" dialog sends the app to the background, which restarts the watch.
+    // Asking at every start would give a rider who says no the same dialog for ever.
+    const mayPrompt = promptedAttempt.current !== attempt;
+    promptedAttempt.current = attempt;
     const stop = location.watch(
-      { precise },
+      { precise, mayPrompt },
       (position) => setFix({ position, failed: false }),
       fail,
     );

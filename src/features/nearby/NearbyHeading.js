@@ -1,9 +1,12 @@
 import Route from 'lucide-react-native/icons/route';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Text } from '../../components';
-import { colours, space } from '../../config/theme';
+import { colours, space, textScale } from '../../config/theme';
 import { useFormatDistance } from '../settings/useFormatDistance';
 import { NEARBY_METRES } from './nearbyModel';
+
+// As when the rider has allowed only an approximate location, which can be kilometres out.
+const ROUGH_FIX_METRES = 300;
 
 export function NearbyHeading({ area, showsRoutes, onToggle }) {
   const reach = useFormatDistance()(NEARBY_METRES);
@@ -12,14 +15,20 @@ export function NearbyHeading({ area, showsRoutes, onToggle }) {
   const from = area.isAtRider ? 'you' : 'its centre';
   const within = area.isAtRider ? `Within ${reach}` : `Within ${reach} of ${from}`;
 
+  const isRough = area.origin.accuracy > ROUGH_FIX_METRES;
+  const extent = isMapList ? `Distances from ${from}` : within;
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={textScale.bar}>
           {`${showsRoutes ? 'Routes' : 'Stops'} ${where}`}
         </Text>
-        <Text variant="detail" colour={colours.muted}>
-          {isMapList ? `Distances from ${from}` : within}
+        <Text
+          variant="detail"
+          colour={isRough ? colours.warning : colours.muted}
+          maxFontSizeMultiplier={textScale.bar}
+        >
+          {isRough ? 'Location is approximate' : extent}
         </Text>
       </View>
       <Chip

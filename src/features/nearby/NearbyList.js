@@ -1,16 +1,15 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
-import { ConnectionBar, Divider, LoadingRows, Notice } from '../../components';
+import { ConnectionBar, Divider, LoadFailure, LoadingRows } from '../../components';
 import { SheetMessage } from '../../components/map/SheetMessage';
 import { space } from '../../config/theme';
+import { OUTSIDE_COVERAGE } from '../../format/words';
 import { LocationOffNotice } from '../location/LocationOffNotice';
 
 function messageFor(query, emptyTitle) {
-  if (query.isOutside)
-    return { title: 'Outside coverage area', text: 'Stopside covers England, Scotland and Wales.' };
+  if (query.isOutside) return OUTSIDE_COVERAGE;
   if (query.data) return { title: emptyTitle, text: 'Move the map to look further.' };
   return {
     icon: WifiOff,
@@ -23,10 +22,7 @@ function NoRows({ query, subject, emptyTitle }) {
   const isUnanswered = !query.data && !query.isOutside;
   if (isUnanswered && !query.problem) return <LoadingRows label={`Loading ${subject}`} />;
   if (isUnanswered && query.problem !== 'offline') {
-    const retry = { label: 'Retry', onPress: query.refetch, busy: query.isFetching };
-    return (
-      <Notice tone="warning" icon={CircleAlert} text={`Couldn't load ${subject}`} action={retry} />
-    );
+    return <LoadFailure query={query} subject={subject} />;
   }
   return (
     <View style={{ paddingTop: space.sm }}>

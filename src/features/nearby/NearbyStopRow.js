@@ -4,16 +4,25 @@ import { badgeWidthFor, IconTile, MODE_ICONS, Tappable, Text } from '../../compo
 import { colours, radius, space } from '../../config/theme';
 import { MODES } from '../../format/modes';
 import { sentence } from '../../format/words';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AlertMark } from '../alerts/AlertMark';
+import { emptyBoardWords } from '../departures/boardWords';
 import { currentDepartures } from '../departures/departureState';
 import { departureSentence } from '../departures/departureWords';
 import { NextDeparture } from './NextDeparture';
 
-export const NearbyStopRow = memo(function NearbyStopRow({ stop, distance, now, onOpen }) {
+export const NearbyStopRow = memo(function NearbyStopRow({
+  stop,
+  distance,
+  now,
+  updatedAt,
+  onOpen,
+}) {
+  const isStacked = useHasLargeText();
   const states = currentDepartures(stop.departures, now);
   const badgeWidth = badgeWidthFor(states.map(({ departure }) => departure.routeShortName));
-  // Rows that have run out on the phone say nothing about what leaves next.
-  const quiet = stop.departures.length === 0 && 'Nothing in the next 2 hours';
+  const empty = states.length === 0 && emptyBoardWords({ ...stop, stop, updatedAt }, now);
+  const quiet = !empty.isOutOfDate && empty.title;
   const label = [
     sentence(
       stop.name,
@@ -28,9 +37,9 @@ export const NearbyStopRow = memo(function NearbyStopRow({ stop, distance, now, 
 
   return (
     <Tappable testID="nearby-stop" label={label} style={styles.row} onPress={() => onOpen(stop.id)}>
-      <View style={styles.head}>
-        <IconTile icon={MODE_ICONS[stop.mode]} size={32} />
-        <View style={styles.names}>
+      <View style={!isStacked && styles.head}>
+        {!isStacked && <IconTile icon={MODE_ICONS[stop.mode]} size={32} />}
+        <View style={[styles.names, !isStacked && styles.filling]}>
           <Text variant="heading" style={styles.name}>
             {stop.name}
           </Text>
@@ -65,15 +74,15 @@ export const NearbyStopRow = memo(function NearbyStopRow({ stop, distance, now, 
 const styles = StyleSheet.create({
   row: { gap: 5, paddingHorizontal: space.lg, paddingVertical: space.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xxs },
+  filling: { flex: 1 },
   names: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
     rowGap: space.xxs,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   indicator: {
     flexShrink: 1,
     paddingHorizontal: 6,

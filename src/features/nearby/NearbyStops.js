@@ -5,10 +5,12 @@ import { useFormatDistance } from '../settings/useFormatDistance';
 import { NearbyList } from './NearbyList';
 import { MAX_PINS, NEARBY_METRES } from './nearbyModel';
 import { NearbyStopRow } from './NearbyStopRow';
+import { useKeptScroll } from './useKeptScroll';
 
 const TICK_MS = 5000;
 
-export function NearbyStops({ area, query, heading, onOpen }) {
+export function NearbyStops({ area, query, heading, scrollMemory, onOpen }) {
+  const keptScroll = useKeptScroll(scrollMemory);
   const now = useNow(TICK_MS);
   const formatDistance = useFormatDistance();
   const capNotice = (
@@ -32,9 +34,11 @@ export function NearbyStops({ area, query, heading, onOpen }) {
           stop={item}
           distance={formatDistance(item.distance)}
           now={now}
+          updatedAt={query.updatedAt}
           onOpen={onOpen}
         />
       )}
+      {...keptScroll}
       ListFooterComponent={query.rows.length >= MAX_PINS ? capNotice : null}
     />
   );

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet } from 'react-native';
 import { IconTile, SettingsButton, Tappable, Text } from '../../components';
-import { colours, radius, space } from '../../config/theme';
+import { colours, radius, space, textScale } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 export function SearchPill() {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <Tappable
@@ -17,10 +19,10 @@ export function SearchPill() {
           variant="heading"
           colour={colours.muted}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={textScale.bar}
           style={styles.words}
         >
-          Search stops and places
+          {hasLargeText ? 'Search' : 'Search stops and places'}
         </Text>
       </Tappable>
       <SettingsButton style={styles.gear} />

@@ -1,12 +1,12 @@
 import { centreOf, cornersAround, metresBetween } from '../../components/map/geometry';
+import { ROUNDING_METRES } from '../../services/coarsePositions';
 
 export const NEARBY_METRES = 800;
-// The position sent to the server is rounded by up to 70 m, so we ask that much wider.
-export const ASKING_METRES = NEARBY_METRES + 70;
+export const ASKING_METRES = NEARBY_METRES + ROUNDING_METRES;
 export const MAX_PINS = 200;
 
-const PINS_IN_FIRST_VIEW = 24;
-const FIRST_VIEW_METRES = { least: 200, most: 600, step: 200 };
+const PINS_IN_FIRST_VIEW = 4;
+const FIRST_VIEW_METRES = { least: 200, most: NEARBY_METRES, step: 50 };
 
 function isInside({ lat, lon }, [west, south, east, north]) {
   return lat >= south && lat <= north && lon >= west && lon <= east;
@@ -35,9 +35,10 @@ export function routesIn({ origin }, routes) {
     .sort((a, b) => byName(a.mode, b.mode) || byName(a.shortName, b.shortName));
 }
 
-// Centred on the rider, and closer in where stops are too dense to tell apart.
+// Centred on the rider, and just wide enough for the nearest few stops.
 export function firstViewOf(position, stops) {
   const { least, most, step } = FIRST_VIEW_METRES;
-  const metres = Math.ceil((stops[PINS_IN_FIRST_VIEW]?.distance ?? most) / step) * step;
+  const metres =
+    Math.ceil((stops.slice(0, PINS_IN_FIRST_VIEW).at(-1)?.distance ?? most) / step) * step;
   return cornersAround(position, Math.min(Math.max(metres, least), most));
 }

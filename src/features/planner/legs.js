@@ -1,4 +1,4 @@
-import { MODES } from '../../format/modes';
+import { MODES, platformName } from '../../format/modes';
 import { MINUTE_MS, toMs } from '../../format/time';
 
 export const isWalk = (leg) => leg.mode === 'walk';
@@ -8,7 +8,7 @@ export const serviceName = (ride) => `${ride.routeShortName} ${MODES[ride.mode].
 
 // A stop's own sign, such as "Bay 3", is better than our word for a platform.
 export const boardingPoint = ({ mode, platform, fromIndicator }) =>
-  fromIndicator ?? (platform && `${MODES[mode].platform} ${platform}`);
+  fromIndicator ?? platformName(mode, platform);
 
 // A plan is not refreshed, so a prediction that has lapsed is neither live nor the timetable's.
 export function timeSource(ride, now) {

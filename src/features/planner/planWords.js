@@ -1,11 +1,9 @@
-import { clockTime, dayName, MINUTE_MS, toMs } from '../../format/time';
+import { clockTime, dayName, isLate } from '../../format/time';
 import { plural } from '../../format/words';
 import { isRide } from './legs';
 
 export const NO_ROUTE = 'No public transport route found. Try a different time';
 export const PLANNING_OFFLINE = "Offline – you can't plan a journey until you're connected";
-
-const NOTICEABLY_LATE_MS = 2 * MINUTE_MS;
 
 export function planFailure({ kind, message }) {
   if (kind === 'offline') return PLANNING_OFFLINE;
@@ -36,6 +34,5 @@ export const journeyFacts = (itinerary, now) => [dayNote(itinerary, now), ...eff
 export function latenessNote({ note, startTime, scheduledStartTime }) {
   if (note === 'delay_unknown') return 'Delayed';
   if (note === 'signal_lost') return 'Running late, signal lost';
-  const isLate = toMs(startTime) - toMs(scheduledStartTime) >= NOTICEABLY_LATE_MS;
-  return isLate ? `Was ${clockTime(scheduledStartTime)}` : undefined;
+  return isLate(startTime, scheduledStartTime) ? `Was ${clockTime(scheduledStartTime)}` : undefined;
 }

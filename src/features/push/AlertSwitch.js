@@ -1,13 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
-import { StyleSheet, Switch, View } from 'react-native';
-import { ListRow, Notice } from '../../components';
-import { colours } from '../../config/theme';
+import { Notice, SwitchRow } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../settings/settingsStore';
 import { switchPushesOff, switchPushesOn } from './alertPushes';
-
-const TITLE = 'Alert notifications for favourites';
 
 export function AlertSwitch() {
   const { push, location } = useServices();
@@ -16,25 +12,13 @@ export function AlertSwitch() {
 
   return (
     <>
-      <ListRow
+      <SwitchRow
         icon={Bell}
-        title={TITLE}
-        subtitle="One message when a warning or severe alert starts at a starred stop"
-        trailing={
-          <View style={styles.target}>
-            <Switch
-              aria-label={TITLE}
-              value={isOn || attempt.isPending}
-              disabled={attempt.isPending}
-              onValueChange={(wanted) => (wanted ? attempt.mutate() : switchPushesOff())}
-              trackColor={{ true: colours.action, false: colours.outline }}
-              thumbColor={colours.surface}
-              activeThumbColor={colours.surface}
-              hitSlop={8}
-              style={styles.switch}
-            />
-          </View>
-        }
+        title="Alert notifications for favourites"
+        subtitle="When a warning or severe alert starts"
+        isOn={isOn || attempt.isPending}
+        disabled={attempt.isPending}
+        onChange={(wanted) => (wanted ? attempt.mutate() : switchPushesOff())}
       />
       {attempt.data === false && (
         <Notice
@@ -55,8 +39,3 @@ export function AlertSwitch() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { paddingVertical: 8 },
-  switch: { height: 31 },
-});

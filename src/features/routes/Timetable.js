@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState, NoAnswer, Text } from '../../components';
+import { Button, EmptyState, NoAnswer, Text } from '../../components';
 import { colours, space } from '../../config/theme';
 import { dotted, plural } from '../../format/words';
-import { gridRows, timetableOf } from './timetableGrid';
+import { gridRows, longGoneCount, timetableOf } from './timetableGrid';
 import { TimetableRow } from './TimetableRow';
 
 const CELL_WIDTH = 70;
@@ -40,7 +40,13 @@ export function Timetable({ schedule: { query, direction, date, days, now }, hea
 
   const answered = query.data && direction;
   const timetable = useMemo(() => answered && timetableOf(answered, date), [answered, date]);
-  const rows = useMemo(() => gridRows(timetable?.cells ?? [], columns), [timetable, columns]);
+  const [openedAt] = useState(now);
+  const [showsAll, setShowsAll] = useState(false);
+  const folded = timetable && !showsAll ? longGoneCount(timetable.cells, openedAt) : 0;
+  const rows = useMemo(
+    () => gridRows(timetable?.cells.slice(folded) ?? [], columns),
+    [timetable, folded, columns],
+  );
   const nextAt =
     date === days[0].date
       ? (timetable?.cells.find((cell) => cell.leavesAt >= now)?.leavesAt ?? Infinity)
@@ -53,7 +59,8 @@ export function Timetable({ schedule: { query, direction, date, days, now }, hea
       renderItem={({ item }) => (
         <TimetableRow row={item} columns={columns} nextAt={nextAt} onOpen={openTrip} />
       )}
-      windowSize={7}
+      initialNumToRender={6}
+      windowSize={3}
       // Android would detach the header's map whenever it scrolled out of sight.
       removeClippedSubviews={false}
       contentContainerStyle={styles.list}
@@ -61,6 +68,15 @@ export function Timetable({ schedule: { query, direction, date, days, now }, hea
         <>
           {header}
           {rows.length > 0 && <TimetableKey timetable={timetable} />}
+          {folded > 0 && (
+            <Button
+              small
+              variant="plain"
+              label={`Show ${folded} earlier journeys`}
+              style={styles.unfold}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
         </>
       }
       ListEmptyComponent={
@@ -81,5 +97,6 @@ export function Timetable({ schedule: { query, direction, date, days, now }, hea
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingBottom: space.lg },
+  unfold: { alignSelf: 'flex-start' },
   key: { gap: space.xxs, paddingHorizontal: space.lg, paddingTop: space.xl },
 });

@@ -1,7 +1,9 @@
-import { inLondon, toMs } from '../../format/time';
+import { inLondon, MINUTE_MS, toMs } from '../../format/time';
 import { sentence } from '../../format/words';
 
 const MARKS = 'abcdefghijklmnopqrstuvwxyz';
+const STILL_RUNNING_MS = 60 * MINUTE_MS;
+const FEWEST_TO_FOLD = 12;
 
 function commonest(values) {
   const counts = new Map();
@@ -55,4 +57,11 @@ export function gridRows(cells, columns) {
     else last.cells.push(cell);
   }
   return rows;
+}
+
+// How many of today's first cells to fold away, so that the next trip is near the top. Those that
+// left lately stay, as they may not have reached the rider yet.
+export function longGoneCount(cells, now) {
+  const count = cells.filter((cell) => cell.leavesAt < now - STILL_RUNNING_MS).length;
+  return count >= FEWEST_TO_FOLD && count < cells.length ? count : 0;
 }

@@ -2,16 +2,17 @@ import Route from 'lucide-react-native/icons/route';
 import { StyleSheet, View } from 'react-native';
 import { Button, Dialog, Text } from '../../components';
 import { colours, space } from '../../config/theme';
+import { dotted } from '../../format/words';
+import { describeResult } from './describeResult';
 
 export function PlaceOffer({ place, onDirections, onClose }) {
+  const { what, where } = describeResult(place);
   return (
     <Dialog title={place.name} onClose={onClose}>
       <View style={styles.body}>
-        {Boolean(place.locality) && (
-          <Text variant="prose" colour={colours.muted}>
-            {place.locality}
-          </Text>
-        )}
+        <Text variant="prose" colour={colours.muted}>
+          {dotted(what, where)}
+        </Text>
         <Button icon={Route} label="Directions to here" onPress={onDirections} />
       </View>
     </Dialog>

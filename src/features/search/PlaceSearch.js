@@ -7,6 +7,7 @@ import { space } from '../../config/theme';
 import { SearchResultRow } from './SearchResultRow';
 import { useSearch } from './useSearch';
 
+// It sits just under the field, where the keyboard cannot cover it.
 function NoResults({ search }) {
   if (search.isTooShort) {
     return (
@@ -55,11 +56,12 @@ export function PlaceSearch({ onPick, banner, ...field }) {
         search.isTooShort && banner
       )}
       <FlatList
+        tabIndex={0}
         data={results}
         renderItem={({ item }) => <SearchResultRow result={item} onPress={() => pick(item)} />}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<NoResults search={search} />}
-        contentContainerStyle={styles.results}
+
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets
@@ -70,5 +72,4 @@ export function PlaceSearch({ onPick, banner, ...field }) {
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: space.lg, marginBottom: space.sm },
-  results: { flexGrow: 1 },
 });

@@ -1,26 +1,16 @@
-import Building from 'lucide-react-native/icons/building';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Signpost from 'lucide-react-native/icons/signpost';
-import { ListRow, MODE_ICONS } from '../../components';
-import { MODES } from '../../format/modes';
+import { ListRow } from '../../components';
 import { dotted, sentence } from '../../format/words';
-
-const PLACE_KINDS = {
-  town: { word: 'Place', icon: Building },
-  street: { word: 'Street', icon: Signpost },
-  postcode: { word: 'Postcode', icon: MapPin },
-};
+import { describeResult } from './describeResult';
 
 export function SearchResultRow({ result, onPress }) {
-  const place = PLACE_KINDS[result.kind];
-  const what = place?.word ?? MODES[result.mode].place;
+  const { what, where, icon } = describeResult(result);
   return (
     <ListRow
-      icon={place?.icon ?? MODE_ICONS[result.mode]}
-      tone={place ? 'neutral' : 'info'}
+      icon={icon}
+      tone={result.type === 'stop' ? 'info' : 'neutral'}
       title={result.name}
-      subtitle={dotted(result.indicator ?? what, result.locality)}
-      label={sentence(result.name, what, result.indicator, result.locality)}
+      subtitle={dotted(result.indicator ?? what, where)}
+      label={sentence(result.name, what, result.indicator, where)}
       onPress={onPress}
     />
   );

@@ -1,10 +1,13 @@
 import { useDebounce } from 'use-debounce';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useRiderLocation } from '../location/LocationProvider';
 
 const DEBOUNCE_MS = 300;
 const LEAST_CHARACTERS = 2;
 const STALE_MS = 60_000;
+
+const openingOf = (text) => text.slice(0, LEAST_CHARACTERS).toLowerCase();
 
 export function useSearch(text) {
   const { position } = useRiderLocation();
@@ -15,11 +18,20 @@ export function useSearch(text) {
     params: { q, lat: near?.lat, lon: near?.lon },
     enabled: enabled && q.length >= LEAST_CHARACTERS,
     staleMs: STALE_MS,
-    keepPrevious: true,
   });
   const fromHere = useServerQuery(ask(position, true));
   // The refusal may be for where the rider stands, and one abroad can still look up a British stop.
   const mayBeAbroad = Boolean(position) && fromHere.error?.code === 'outside_coverage';
   const fromNowhere = useServerQuery(ask(undefined, mayBeAbroad));
-  return { ...(mayBeAbroad ? fromNowhere : fromHere), isTooShort: typed.length < LEAST_CHARACTERS };
+  const query = mayBeAbroad ? fromNowhere : fromHere;
+
+  // Results stay while the rider types on, but never stand in for a different search.
+  const isSameSearch = openingOf(q) === openingOf(typed);
+  const data = useLastDefined(isSameSearch ? query.data : undefined, openingOf(typed));
+  return {
+    ...query,
+    data,
+    problem: isSameSearch ? query.problem : undefined,
+    isTooShort: typed.length < LEAST_CHARACTERS,
+  };
 }

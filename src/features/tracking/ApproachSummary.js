@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import { colours, space } from '../../config/theme';
-import { formatDuration } from '../../format/time';
+import { platformName } from '../../format/modes';
+import { formatDuration, NOTICEABLE_MINUTES } from '../../format/time';
 import { dotted } from '../../format/words';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Countdown, StatusMark } from '../departures/DepartureTime';
-import { platformOf } from '../trips/callWords';
 import { callsAhead } from '../trips/tripProgress';
 import { approachOf } from './approach';
-
-const NOTICEABLE_MINUTES = 2;
 
 function punctualityOf({ minutesLate }) {
   if (Math.abs(minutesLate) < NOTICEABLE_MINUTES) return undefined;
@@ -42,7 +40,7 @@ export function ApproachSummary({ tracking }) {
       <View style={!isStacked && styles.words}>
         <Text variant="title">{myCall || timing !== 'live' ? whereabouts : 'Next stop'}</Text>
         <Text colour={colours.muted}>
-          {dotted(call.name, platformOf(trip, call) ?? call.indicator)}
+          {dotted(call.name, platformName(trip.mode, call.platform) ?? call.indicator)}
         </Text>
         {punctuality && (
           <Text variant="detail" weight="medium" colour={colours.warning}>

@@ -7,6 +7,7 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import { DepartureRow } from '../departures/DepartureRow';
 import { currentDepartures } from '../departures/departureState';
 import { BOARD_REFRESH_MS } from '../departures/useBoard';
+import { useOpenDeparture } from '../departures/useOpenDeparture';
 
 // A station's board has both directions of a line, so only the same destination will do.
 function nextLike(trip, departures, now) {
@@ -21,6 +22,7 @@ function nextLike(trip, departures, now) {
 // What to do instead, once the tracked vehicle is of no more use.
 export function NextOfLine({ trip, stopId, now }) {
   const navigation = useNavigation();
+  const follow = useOpenDeparture('replace');
   const { data, isLoading } = useServerQuery({
     path: `/stops/${encodeURIComponent(stopId)}/departures`,
     params: { line: trip.mode === 'rail' ? undefined : trip.routeShortName },
@@ -41,8 +43,6 @@ export function NextOfLine({ trip, stopId, now }) {
     );
   }
 
-  const follow = ({ status, departure: { tripId, seq } }) =>
-    navigation.replace(status === 'live' ? 'Tracking' : 'TripStops', { tripId, stopId, seq });
   return (
     <View style={[styles.offer, styles.card]}>
       <SectionLabel

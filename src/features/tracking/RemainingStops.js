@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { lineColours, lineOf } from '../../format/lineColours';
 import { plural } from '../../format/words';
-import { CallRow } from '../trips/CallRow';
+import { CallRows } from '../trips/CallRows';
 import { CallTimesHeading } from '../trips/CallTimes';
 import { FoldedStops } from '../trips/FoldedStops';
 import { columnsOf } from '../trips/tripProgress';
@@ -15,11 +15,10 @@ export const RemainingStops = memo(function RemainingStops({ trip, myCall, timin
         0,
         trip.stopTimes.findLastIndex((call) => call.passed),
       );
-  const columns = columnsOf(trip, timing);
 
   return (
     <>
-      <CallTimesHeading title="Stops" {...columns} />
+      <CallTimesHeading title="Stops" {...columnsOf(trip, timing)} />
       {hidden > 0 && (
         <FoldedStops
           label={`Show ${plural(hidden, 'earlier stop')}`}
@@ -28,16 +27,7 @@ export const RemainingStops = memo(function RemainingStops({ trip, myCall, timin
           onPress={() => setShowsAll(true)}
         />
       )}
-      {trip.stopTimes.slice(hidden).map((call) => (
-        <CallRow
-          key={call.seq}
-          trip={trip}
-          call={call}
-          timing={timing}
-          hasExpected={columns.hasExpected}
-          isMine={call === myCall}
-        />
-      ))}
+      <CallRows trip={trip} myCall={myCall} timing={timing} first={hidden} />
     </>
   );
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { BackButton, badgeWidthFor, LineBadge, Text } from '../../components';
+import { BackButton, HeaderBadge, Text } from '../../components';
 import { colours, space } from '../../config/theme';
 import { lineOf } from '../../format/lineColours';
 
@@ -7,11 +7,7 @@ export function TrackingBar({ trip }) {
   return (
     <View style={styles.bar}>
       <BackButton />
-      <LineBadge
-        line={lineOf(trip)}
-        width={badgeWidthFor([trip.routeShortName])}
-        maxFontSizeMultiplier={1}
-      />
+      <HeaderBadge line={lineOf(trip)} />
       <View style={styles.titles}>
         <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {`To ${trip.headsign}`}

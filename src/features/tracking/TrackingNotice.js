@@ -2,12 +2,13 @@ import Info from 'lucide-react-native/icons/info';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { ConnectionBar, Notice } from '../../components';
 import { MODES } from '../../format/modes';
+import { FEED_WORDS } from '../departures/boardWords';
 
 function whyNoPosition({ trip, timing, feed }) {
   const vehicle = MODES[trip.mode].vehicle;
   if (timing === 'live') return `The times are live, but we can't place this ${vehicle}.`;
   if (feed === 'failed') return 'Live times are down, so these are timetabled.';
-  if (feed === 'none') return 'No live times in this area.';
+  if (feed === 'none') return `${FEED_WORDS.none}.`;
   return trip.state === 'scheduled'
     ? `No signal from this ${vehicle} yet.`
     : `This ${vehicle} may still be on its way.`;
@@ -33,6 +34,6 @@ export function TrackingNotice({ tracking }) {
     );
   }
   if (tracking.feed === 'failed')
-    return <Notice tone="warning" icon={Info} text="Live times are down" />;
+    return <Notice tone="warning" icon={Info} text={FEED_WORDS.failed} />;
   return trip.remark ? <Notice tone="warning" icon={Info} text={trip.remark} /> : null;
 }

@@ -1,4 +1,6 @@
 import { useMemo, useState } from 'react';
+import { decodePath } from '../../components/map/routePath';
+import { runUpOf } from '../../components/map/vehicleMotion';
 import { lineColours, lineOf } from '../../format/lineColours';
 import { MODES } from '../../format/modes';
 import { sentence } from '../../format/words';
@@ -16,9 +18,9 @@ function placesToShow({ trip, call, reports }) {
 }
 
 // The marker glides from one report to the next, so the camera must hold both.
-function useLastTwo(report) {
+function useLastTwo(report, runUp) {
   const [reports, setReports] = useState([]);
-  if (reports[0] !== report) setReports(report ? [report, ...reports.slice(0, 1)] : []);
+  if (reports[0] !== report) setReports(report ? [report, reports[0] ?? runUp ?? report] : []);
   return reports;
 }
 
@@ -26,7 +28,10 @@ function useLastTwo(report) {
 export function useTrackingMap({ trip, call, sighting, isOver }) {
   const line = lineOf(trip);
   const colour = lineColours(line).fill;
-  const reports = useLastTwo(sighting?.report);
+  const path = useMemo(() => decodePath(trip.polyline), [trip.polyline]);
+  // A vehicle that has gone quiet must not be seen to move.
+  const runUp = sighting && !sighting.isStale ? runUpOf(path, sighting.report) : undefined;
+  const reports = useLastTwo(sighting?.report, runUp);
   // The vehicle draws the line ahead of it in full colour, over this.
   const kind = sighting || isOver ? 'faded' : 'solid';
 
@@ -54,7 +59,8 @@ export function useTrackingMap({ trip, call, sighting, isOver }) {
     vehicle: sighting && {
       ...sighting,
       line,
-      polyline: trip.polyline,
+      path,
+      runUp,
       // The marker must not lag behind "At your stop".
       hurry: Boolean(call) && isAt(call, sighting.report),
       travelled: trip.stopTimes.findLast((stop) => stop.passed)?.along,

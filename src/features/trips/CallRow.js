@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ModeIcon } from '../../components';
 import { colours, radius } from '../../config/theme';
 import { lineColours, lineOf } from '../../format/lineColours';
+import { platformName } from '../../format/modes';
 import { dotted } from '../../format/words';
 import { CallTimes } from './CallTimes';
-import { callSentence, platformOf } from './callWords';
+import { callSentence } from './callWords';
 import { LineStopRow } from './LineStopRow';
 import { callsAhead, timesOf } from './tripProgress';
 
@@ -42,7 +43,7 @@ export const CallRow = memo(function CallRow({
       detail={dotted(
         isMine && 'Your stop',
         isNext && !isMine && 'Next stop',
-        platformOf(trip, call) ?? (isMine && call.indicator),
+        platformName(trip.mode, call.platform) ?? (isMine && call.indicator),
       )}
       label={callSentence({ trip, call, times, isMine, isNext, isCancelled })}
       colour={lineColours(lineOf(trip)).fill}

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { TOUCH_SIZE } from '../../config/theme';
 import { plural } from '../../format/words';
-import { CallRow } from './CallRow';
+import { CallRows } from './CallRows';
 import { CallTimesHeading } from './CallTimes';
 import { columnsOf } from './tripProgress';
 
@@ -10,7 +10,6 @@ import { columnsOf } from './tripProgress';
 export function TripStopList({ trip, myCall, timing }) {
   const list = useRef(null);
   const hasScrolled = useRef(false);
-  const columns = columnsOf(trip, timing);
 
   function showMyStop({ nativeEvent: { layout } }) {
     if (hasScrolled.current) return;
@@ -20,19 +19,12 @@ export function TripStopList({ trip, myCall, timing }) {
 
   return (
     <>
-      <CallTimesHeading title={plural(trip.stopTimes.length, 'stop')} {...columns} />
+      <CallTimesHeading
+        title={plural(trip.stopTimes.length, 'stop')}
+        {...columnsOf(trip, timing)}
+      />
       <ScrollView ref={list}>
-        {trip.stopTimes.map((call) => (
-          <CallRow
-            key={call.seq}
-            trip={trip}
-            call={call}
-            timing={timing}
-            hasExpected={columns.hasExpected}
-            isMine={call === myCall}
-            onLayout={call === myCall ? showMyStop : undefined}
-          />
-        ))}
+        <CallRows trip={trip} myCall={myCall} timing={timing} onMyCallLayout={showMyStop} />
       </ScrollView>
     </>
   );

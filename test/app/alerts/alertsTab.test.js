@@ -79,7 +79,7 @@ test('the detail has advice, every period and the source, and its stops lead to 
     'Use stop J.',
     'Wed 9 Jun, 08:00 to 10:00',
     'Thu 10 Jun, 08:00 to Fri 11 Jun, 09:00',
-    /West Yorkshire · Updated Wed 9 Jun, 08:00/,
+    /West Yorkshire Updated Wed 9 Jun, 08:00/,
   ]) {
     expect(screen.getByText(text)).toBeVisible();
   }
@@ -150,4 +150,17 @@ test("a board's badge opens that stop's alerts", async () => {
   await openApp({ link: `/stops/${aStop().id}`, answers });
   await press('1 alert at this stop');
   expect(cardTitles()).toEqual(['Vicar Lane closed']);
+});
+
+test('with no fix, a quiet favourite is not passed off as a quiet area', async () => {
+  const app = await openApp({ link: '/alerts', saved: starred, location: { position: undefined } });
+  await app.location.fail();
+  expect(screen.getByText("We can't find you")).toBeVisible();
+  expect(screen.getByText('Only your favourites are checked.')).toBeVisible();
+});
+
+test('a card whose title is only a place says what has happened there', async () => {
+  const alert = titled('Leeds, Elland Road', { description: 'Closed for\nresurfacing.' });
+  await openApp({ link: '/alerts', answers: { '/alerts': listOf([alert]) } });
+  expect(screen.getByText('Closed for resurfacing.')).toBeVisible();
 });

@@ -155,7 +155,7 @@ test('cards and whole boards survive a restart with no connection, and are not c
     answers: {
       '/stops/:id/departures': aBoard({ departures }),
       '/departures': {
-        boards: [{ stop: aStop(), departures: departures.slice(0, 3), feed: 'ok' }],
+        boards: [{ stop: aStop(), departures, feed: 'ok' }],
         missing: [],
       },
     },
@@ -172,4 +172,28 @@ test('cards and whole boards survive a restart with no connection, and are not c
   await press(/^Corn Exchange/);
   expect(screen.getAllByText('Scheduled')).toHaveLength(5);
   expect(screen.getByRole('button', { name: /Couldn't check/ })).toBeVisible();
+});
+
+test('a busy stop’s card still has three rows after half an hour offline', async () => {
+  const everyTwoMinutes = ({ params }) => ({
+    boards: [
+      {
+        stop: aStop(),
+        feed: 'ok',
+        departures: Array.from({ length: params.rows }, (_, n) =>
+          aDeparture({ due: 120 * (n + 1) }),
+        ),
+      },
+    ],
+  });
+  const app = await openApp({
+    link: '/favourites',
+    saved: saving([aFavourite()]),
+    answers: { '/departures': everyTwoMinutes },
+  });
+  expect(rows()).toHaveLength(3);
+  await app.setOnline(false);
+  jest.setSystemTime(Date.now() + 30 * 60_000);
+  await app.restart('/favourites');
+  expect(rows()).toHaveLength(3);
 });

@@ -63,3 +63,18 @@ test('lines 1 to 9 with no colour of their own all differ', () => {
   const fills = [...'123456789'].map((name) => lineColours({ name, mode: 'bus' }).fill);
   expect(new Set(fills).size).toBe(9);
 });
+
+test('clock times are London’s on both sides of each change of the clocks', () => {
+  const inFull = new Intl.DateTimeFormat('en-GB', {
+    timeZone: 'Europe/London',
+    timeStyle: 'short',
+  });
+  const changes = fc.constantFrom('2027-03-28T01:00:00Z', '2027-10-31T01:00:00Z');
+  fc.assert(
+    fc.property(changes, fc.integer({ min: -7200, max: 7200 }), (change, seconds) => {
+      const instant = Date.parse(change) + seconds * 1000;
+      expect(clockTimeAndDay(instant, instant)).toBe(inFull.format(instant));
+    }),
+    { seed: 1 },
+  );
+});

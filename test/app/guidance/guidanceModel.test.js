@@ -1,11 +1,6 @@
 import * as fc from 'fast-check';
-import {
-  cancelledRide,
-  isStepDone,
-  nextSession,
-  replanReason,
-  stopsToRide,
-} from '../../../src/features/guidance/guidanceModel';
+import { isStepDone, nextSession, stopsToRide } from '../../../src/features/guidance/guidanceModel';
+import { cancelledRide, replanReason } from '../../../src/features/guidance/replanModel';
 import { reminderAction, wantedReminder } from '../../../src/features/guidance/reminderModel';
 import {
   anItinerary,

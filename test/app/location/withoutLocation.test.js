@@ -10,7 +10,7 @@ test('Nearby offers to enable location, and then lists stops', async () => {
 
 test('once the phone will not ask, it leads to system settings and notices the change', async () => {
   const app = await openApp({ location: { permission: 'denied', canAskAgain: false } });
-  await press('Open settings');
+  await press('Enable location');
   expect(app.location.openSettings).toHaveBeenCalledTimes(1);
 
   await app.setAppState('background');
@@ -39,4 +39,22 @@ test('after a long time away, the old position is not passed off as the rider’
   await app.setAppState('active');
   expect(screen.queryByText('Corn Exchange')).toBeNull();
   expect(screen.getByText('Finding your location')).toBeOnTheScreen();
+});
+
+test('the phone may ask for location to be switched on once, and again only on Try again', async () => {
+  const app = await openApp({ location: { position: undefined } });
+  await app.setAppState('background');
+  await app.setAppState('active');
+  await app.location.fail();
+  await press('Try again');
+  expect(app.location.watch.mock.calls.map(([{ mayPrompt }]) => mayPrompt)).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});
+
+test('an approximate location is called that', async () => {
+  await openApp({ location: { position: { ...RIDER, accuracy: 3000 } } });
+  expect(screen.getByText('Location is approximate')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { aStop, openApp, pass, press, reply, SERVER_ERROR, settle, stored } from '../support';
 
 const ROUTE = '/alert-subscriptions';
@@ -8,8 +8,8 @@ const starred = { favourites: { favourites: [{ stopId: aStop().id }] } };
 const sent = (app) => app.server.callsTo(ROUTE).map((call) => call.body);
 
 async function flip(to) {
-  fireEvent(screen.getByRole('switch'), 'valueChange', to);
-  await settle();
+  expect(screen.getByRole('switch', { checked: !to })).toBeOnTheScreen();
+  await press('Alert notifications for favourites', 'switch');
 }
 
 async function openSubscribed() {

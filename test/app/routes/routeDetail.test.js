@@ -96,3 +96,12 @@ test('a day that was viewed survives a restart offline', async () => {
   expect(tripLabels()).toEqual([]);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
+
+test('late in the day, journeys that left over an hour ago are folded away', async () => {
+  const app = await openRoute(300);
+  jest.setSystemTime(Date.parse('2027-06-09T17:00:00Z'));
+  await app.restart(LINK);
+  expect(tripLabels()[0]).toMatch(/^17:00/);
+  await press('Show 170 earlier journeys');
+  expect(tripLabels()[0]).toMatch(/^08:30/);
+});

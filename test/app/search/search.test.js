@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { aStop, openApp, pass, press, refusal, SERVER_ERROR, settle } from '../support';
+import { aStop, NEVER, openApp, pass, press, refusal, SERVER_ERROR, settle } from '../support';
 
 const OUTSIDE = refusal(422, 'outside_coverage', 'Outside coverage area');
 const results = [
@@ -70,4 +70,14 @@ test('a failure is not "Nothing found", and can be retried', async () => {
   app.server.answer('/search', { results: [] });
   await press('Retry');
   expect(screen.getByText('Nothing found')).toBeVisible();
+});
+
+test('results stay while the rider types on, but not for a different search', async () => {
+  const app = await openSearch();
+  await search('cor');
+  app.server.answer('/search', NEVER);
+  await search('corn');
+  expect(screen.getByText('Cornhill')).toBeVisible();
+  await search('otley');
+  expect(screen.queryByText('Cornhill')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { Image, NativeModules } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -37,6 +37,9 @@ for (const name of MAP_MODULES) {
     { get: (methods, method) => (methods[method] ??= jest.fn(() => ({ remove() {} }))) },
   );
 }
+
+// The preset's version answers nothing, and the map needs an address for each picture.
+Image.resolveAssetSource = () => ({ uri: 'picture', scale: 1 });
 
 // Android's date and time dialogs, which are dismissed unless a test answers for the rider.
 for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { metresBetween, toPlace } from '../../../src/components/map/geometry';
 import { cameraMoves, contains, moveMap, shapesOn } from '../map/nativeMap';
-import { pass, press, RIDER } from '../support';
+import { at, pass, press, RIDER } from '../support';
 import { placeAlong } from './journeys';
 import { track } from './track';
 
@@ -91,4 +91,26 @@ test('a train’s marker says that it is estimated', async () => {
   expect(
     screen.getByRole('img', { name: 'Train Northern on the map, Estimated' }),
   ).toHaveTextContent('Estimated');
+});
+
+test.each([
+  ['from the fix before', -30, 100],
+  ['half a minute back, when fixes are a minute apart', -60, 250],
+])('it is approaching as soon as tracking opens, %s', async (_name, seen, start) => {
+  await track({ along: 400, seen: 0, vehicle: { previous: { along: 100, timestamp: at(seen) } } });
+  expect(markerMetres()).toBeCloseTo(start, -1);
+  expect(contains(cameraMoves().at(-1).bounds, placeAlong(start + 1))).toBe(true);
+  await pass(11);
+  expect(markerMetres()).toBeCloseTo(start + (400 - start) / 3, -1);
+  await pass(40);
+  expect(markerMetres()).toBeCloseTo(400, -1);
+});
+
+test('a bus that has gone quiet is not replayed', async () => {
+  await track({
+    along: 400,
+    seen: -130,
+    vehicle: { previous: { along: 100, timestamp: at(-160) } },
+  });
+  expect(markerMetres()).toBeCloseTo(400, -1);
 });

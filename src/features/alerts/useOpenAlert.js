@@ -1,0 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+
+export function useOpenAlert() {
+  const navigation = useNavigation();
+  return (alert) => navigation.navigate('AlertDetail', { alertId: alert.id });
+}
