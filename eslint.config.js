@@ -37,5 +37,12 @@ module.exports = defineConfig([
     files: ['index.js', 'adapters/**', 'functions/**'],
     rules: forbidImports(['dev', 'test', 'bench']),
   },
+  {
+    files: ['src/**', 'dev/app/**'],
+    // The browser has globals of these names, which would hide a forgotten import.
+    rules: {
+      'no-restricted-globals': ['error', 'Image', 'Keyboard', 'Screen', 'StyleSheet', 'Text'],
+    },
+  },
   { files: ['src/**'], rules: forbidImports(['dev', 'test', 'bench', 'adapters', 'functions']) },
 ]);
