@@ -21,7 +21,7 @@ export function NearbyScreen({ navigation }) {
   const { area, isPanned, onPan, onViewChange, returnToRider } = useMapArea(position);
   const stops = useNearbyStops(area);
   const [showsRoutes, setShowsRoutes] = useState(false);
-  const scrollMemory = useRef(0);
+  const offsetRef = useRef(0);
   const openStop = useCallback(
     (stopId) => navigation.navigate('StopBoard', { stopId }),
     [navigation],
@@ -59,13 +59,15 @@ export function NearbyScreen({ navigation }) {
         onViewChange={onViewChange}
       >
         {!area && <LocationPrompt />}
-        {area && showsRoutes && <NearbyRoutes area={area} heading={heading} />}
+        {area && showsRoutes && (
+          <NearbyRoutes area={area} heading={heading} offsetRef={offsetRef} />
+        )}
         {area && !showsRoutes && (
           <NearbyStops
             area={area}
             query={stops}
             heading={heading}
-            scrollMemory={scrollMemory}
+            offsetRef={offsetRef}
             onOpen={openStop}
           />
         )}

@@ -7,6 +7,7 @@ import { SheetMessage } from '../../components/map/SheetMessage';
 import { space } from '../../config/theme';
 import { OUTSIDE_COVERAGE } from '../../format/words';
 import { LocationOffNotice } from '../location/LocationOffNotice';
+import { useKeptScroll } from './useKeptScroll';
 
 function messageFor(query, emptyTitle) {
   if (query.isOutside) return OUTSIDE_COVERAGE;
@@ -31,7 +32,8 @@ function NoRows({ query, subject, emptyTitle }) {
   );
 }
 
-export function NearbyList({ query, subject, heading, emptyTitle, ...list }) {
+export function NearbyList({ query, subject, heading, emptyTitle, offsetRef, ...list }) {
+  const keptScroll = useKeptScroll(offsetRef);
   return (
     <BottomSheetFlatList
       data={query.rows}
@@ -50,6 +52,7 @@ export function NearbyList({ query, subject, heading, emptyTitle, ...list }) {
         </>
       }
       ListEmptyComponent={<NoRows query={query} subject={subject} emptyTitle={emptyTitle} />}
+      {...keptScroll}
       {...list}
     />
   );

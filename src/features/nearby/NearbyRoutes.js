@@ -5,14 +5,14 @@ import { NearbyList } from './NearbyList';
 import { NEARBY_METRES } from './nearbyModel';
 import { useNearbyRoutes } from './useNearby';
 
-export function NearbyRoutes({ area, heading }) {
+export function NearbyRoutes({ area, ...list }) {
   const navigation = useNavigation();
   const reach = useFormatDistance()(NEARBY_METRES);
   return (
     <NearbyList
       query={useNearbyRoutes(area)}
       subject="routes"
-      heading={heading}
+      {...list}
       emptyTitle={`No routes within ${reach}`}
       renderItem={({ item }) => (
         <RouteRow

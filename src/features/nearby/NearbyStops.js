@@ -5,12 +5,10 @@ import { useFormatDistance } from '../settings/useFormatDistance';
 import { NearbyList } from './NearbyList';
 import { MAX_PINS, NEARBY_METRES } from './nearbyModel';
 import { NearbyStopRow } from './NearbyStopRow';
-import { useKeptScroll } from './useKeptScroll';
 
 const TICK_MS = 5000;
 
-export function NearbyStops({ area, query, heading, scrollMemory, onOpen }) {
-  const keptScroll = useKeptScroll(scrollMemory);
+export function NearbyStops({ area, query, onOpen, ...list }) {
   const now = useNow(TICK_MS);
   const formatDistance = useFormatDistance();
   const capNotice = (
@@ -25,7 +23,7 @@ export function NearbyStops({ area, query, heading, scrollMemory, onOpen }) {
     <NearbyList
       query={query}
       subject="departures"
-      heading={heading}
+      {...list}
       emptyTitle={
         area.bounds ? 'No stops in this area' : `No stops within ${formatDistance(NEARBY_METRES)}`
       }
@@ -38,7 +36,7 @@ export function NearbyStops({ area, query, heading, scrollMemory, onOpen }) {
           onOpen={onOpen}
         />
       )}
-      {...keptScroll}
+
       ListFooterComponent={query.rows.length >= MAX_PINS ? capNotice : null}
     />
   );
