@@ -186,6 +186,12 @@ describe('a closed line', () => {
     assert.deepEqual(rowsOf(await boardWith(t, { status })), ['10:34']);
   });
 
+  it('has none on Nearby, although no rider has opened a board', async (t) => {
+    const london = await startLondon(t, { trips: EASTBOUND, status: lineStatus(2) });
+    const { stops } = await london.ask('/stops?lat=51.5&lon=-0.17&radius=5000');
+    assert.deepEqual([...new Set(stops.map((stop) => stop.departures.length))], [0]);
+  });
+
   it('has none when the predictions fail, or the status then does', async (t) => {
     const london = await startLondon(t, { trips: EASTBOUND, arrivals: 503, status: lineStatus(2) });
     await london.board();

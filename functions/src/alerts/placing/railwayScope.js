@@ -87,7 +87,11 @@ export function createRailwayPlacer(atlas) {
       operators.length === 0
         ? undefined
         : { routeIds: routeIdsOf(affected).filter(Boolean), operatorCodes: codesOf(operators) };
-    const lines = operators.map(({ name }) => ({ name, mode: 'rail' }));
+    const lines = operators.map((operator) => ({
+      name: operator.name,
+      mode: 'rail',
+      colour: codesOf([operator]).flatMap(atlas.routesOf)[0]?.colour,
+    }));
     return [
       { stopIds: site.stopIds, services: servicesOf(site.runs), lines, namesStops: true },
       // Works far down the line matter to a station's own riders, but not to all of its town.

@@ -66,7 +66,7 @@ export async function followTrain(tfl, request) {
   const isUnderWay =
     now > stopTimes[0].schedDep - HOUR && now < stopTimes.at(-1).schedArr + MOST_LATE;
   const [{ value: closures = [] }, { predictions, feed }] = await Promise.all([
-    tfl.closures(request),
+    tfl.closures(),
     isUnderWay ? tfl.onLine(lineId, request) : { predictions: [], feed: 'ok' },
   ]);
   const run = await findRun(predictions, request);

@@ -44,7 +44,7 @@ async function merge(request, { routes, closures, answers }) {
 export async function stationBoard({ tfl, boardFor }, request) {
   const routes = await request.timetable.routesAt(request.stop.id);
   const [closures, ...answers] = await Promise.all([
-    tfl.closures(request),
+    tfl.closures(),
     ...askTfl(tfl, linesAt(request.stop, routes), request),
   ]);
   const basis = [closures, ...answers].map(({ edition, feed }) => `${edition} ${feed}`);

@@ -90,13 +90,13 @@ export function createTflClient(outside) {
         when,
       ),
 
-    /** As a cache entry. */
-    async closures({ cachedOnly }) {
+    /** As a cache entry. One call covers all London, so even Nearby's pins may cause it. */
+    async closures() {
       if (!feeds.tflStatus) return {};
       const call = { path: '/Line/Mode/tube,dlr,tram/Status', params: { detail: true } };
       const refresh = ({ deadline }) =>
         client.get(feeds.tflStatus, { ...call, deadline, parse: parseClosures });
-      return client.cached({ key: 'tfl-closures', seconds: MINUTE, cachedOnly, refresh });
+      return client.cached({ key: 'tfl-closures', seconds: MINUTE, refresh });
     },
 
     health: () => client.health([feeds.tflArrivals]),
