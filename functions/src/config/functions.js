@@ -3,7 +3,7 @@
 export const REGION = 'europe-west2';
 
 export const HTTP_FUNCTIONS = {
-  api: { memory: '1GiB', timeoutSeconds: 15, concurrency: 200, maxInstances: 20 },
+  api: { memory: '2GiB', timeoutSeconds: 15, concurrency: 200, maxInstances: 20 },
   finder: { memory: '1GiB', timeoutSeconds: 15, concurrency: 40, maxInstances: 10 },
   planner: { memory: '2GiB', timeoutSeconds: 20, concurrency: 4, maxInstances: 20 },
 };
