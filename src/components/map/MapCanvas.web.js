@@ -84,7 +84,7 @@ function CanvasSettings({ label, tileRequests }) {
 
 const pinPictures = Object.entries(PIN_IMAGES).map(([name, { uri }]) => [
   name,
-  Object.assign(new Image(), { src: uri }),
+  Object.assign(new window.Image(), { src: uri }),
 ]);
 
 // Each new style starts with no images.

@@ -10,7 +10,7 @@ import { AlertLine } from '../alerts/AlertLine';
 import { useRiderLocation } from '../location/LocationProvider';
 import { ApproachSummary } from './ApproachSummary';
 import { EndingSummary } from './EndingSummary';
-import { NextOfLine } from './NextOfLine';
+import { NextVehicleOffer } from './NextVehicleOffer';
 import { RemainingStops } from './RemainingStops';
 import { TrackingBar } from './TrackingBar';
 import { TrackingNotice } from './TrackingNotice';
@@ -46,7 +46,7 @@ export function TrackedTrip({ tracking, stopId }) {
     >
       <BottomSheetScrollView contentContainerStyle={{ paddingBottom: footInset }}>
         {ending ? <EndingSummary ending={ending} /> : <ApproachSummary tracking={tracking} />}
-        {ending && Boolean(stopId) && <NextOfLine trip={trip} stopId={stopId} now={now} />}
+        {ending && Boolean(stopId) && <NextVehicleOffer trip={trip} stopId={stopId} now={now} />}
         <TrackingNotice tracking={tracking} />
         <AlertLine alerts={alerts} />
         <RemainingStops trip={trip} myCall={call} timing={timing} />

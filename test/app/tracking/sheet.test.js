@@ -133,6 +133,18 @@ describe('endings', () => {
   });
 
   test.each([
+    ['another line to the same place, when that is sooner', 'Roundhay Park', /12A .* in 5 minutes/],
+    ['its own line, when a busy board has no such bus', 'Middleton', /12 .* in 50 minutes/],
+  ])('the offer is %s', async (_case, headsign, offer) => {
+    const soon = aLiveDeparture({ due: 330, routeShortName: '12A', headsign });
+    const board = ({ params }) =>
+      aBoard({ departures: [params.line ? aLiveDeparture({ due: 3030 }) : soon] });
+    const app = await track({}, { answers: { '/stops/:id/departures': board } });
+    await app.nextPoll({ along: 1600, myCall: { actualTime: at(10) } });
+    expect(screen.getByRole('button', { name: offer })).toBeOnTheScreen();
+  });
+
+  test.each([
     ['A shortage of drivers', { trip: { state: 'cancelled', remark: 'A shortage of drivers' } }],
     ['Cancelled at your stop', { myCall: { cancelled: true } }],
     ['Journey finished', { along: 2100, trip: { state: 'finished' } }],

@@ -19,18 +19,33 @@ function nextLike(trip, departures, now) {
   );
 }
 
+// Any line will do. At a busy stop none may be in the first 20 rows, so its own line is then asked for.
+function useNextLike(trip, stopId, now) {
+  const board = {
+    path: `/stops/${encodeURIComponent(stopId)}/departures`,
+    everyMs: BOARD_REFRESH_MS,
+  };
+  const nextIn = ({ data }) => data && nextLike(trip, data.departures, now);
+  const anyLine = useServerQuery(board);
+  const ownLine = useServerQuery({
+    ...board,
+    params: { line: trip.routeShortName },
+    enabled: Boolean(anyLine.data) && !nextIn(anyLine),
+  });
+  return {
+    next: nextIn(anyLine) ?? nextIn(ownLine),
+    stop: (anyLine.data ?? ownLine.data)?.stop,
+    isLoading: anyLine.isLoading || ownLine.isLoading,
+  };
+}
+
 // What to do instead, once the tracked vehicle is of no more use.
-export function NextOfLine({ trip, stopId, now }) {
+export function NextVehicleOffer({ trip, stopId, now }) {
   const navigation = useNavigation();
   const follow = useOpenDeparture('replace');
-  const { data, isLoading } = useServerQuery({
-    path: `/stops/${encodeURIComponent(stopId)}/departures`,
-    params: { line: trip.mode === 'rail' ? undefined : trip.routeShortName },
-    everyMs: BOARD_REFRESH_MS,
-  });
+  const { next, stop, isLoading } = useNextLike(trip, stopId, now);
   if (isLoading) return null;
 
-  const next = data && nextLike(trip, data.departures, now);
   if (!next) {
     return (
       <Button
@@ -50,7 +65,7 @@ export function NextOfLine({ trip, stopId, now }) {
       >{`Next ${MODES[next.departure.mode].vehicle}`}</SectionLabel>
       <DepartureRow
         state={next}
-        stopMode={data.stop.mode}
+        stopMode={stop.mode}
         badgeWidth={badgeWidthFor([next.departure.routeShortName])}
         onPress={follow}
       />
