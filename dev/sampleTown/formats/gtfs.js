@@ -3,7 +3,7 @@ import { dayToDate, LONDON } from '../../../functions/src/time/london.js';
 const DAYS_PUBLISHED = 90;
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 
-export const gtfsDate = (day) => dayToDate(day).replaceAll('-', '');
+const gtfsDate = (day) => dayToDate(day).replaceAll('-', '');
 
 /** Seconds of a service day as HH:MM:SS, which may pass 24 hours. */
 export const gtfsTime = (seconds) =>

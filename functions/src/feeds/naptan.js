@@ -30,10 +30,9 @@ const COLUMNS = {
 
 function positionOf(latitude, longitude, easting, northing) {
   const given = parsePosition(latitude, longitude);
-  if (!(easting > 0 && northing > 0 && Number.isFinite(easting * northing))) return given;
   if (given && inBritain(given)) return given;
-  const converted = gridToLatLon(Number(easting), Number(northing));
-  return inBritain(converted) ? parsePosition(converted.lat, converted.lon) : given;
+  const converted = gridToLatLon(easting, northing);
+  return converted ? parsePosition(converted.lat, converted.lon) : given;
 }
 
 const STRAY_DEGREES = 0.2;

@@ -11,14 +11,15 @@ const COLUMNS = {
 /** The gazetteer's towns, villages and suburbs. The qualifier tells one Newport from another. */
 export const readLocalities = (stream, onPlace, skipped) =>
   eachCsvRecord(stream, { ...COLUMNS, skipped }, ([id, name, east, north, qualifier, parent]) => {
-    if (!id || !name || !(east > 0 && north > 0)) return 'it has no code, name or position';
+    const position = gridToLatLon(east, north);
+    if (!id || !name || !position) return 'it has no code, name or position in Britain';
     onPlace({
       id,
       name,
       kind: 'town',
       locality: qualifier || parent,
       alsoKnownBy: qualifier && parent,
-      ...gridToLatLon(Number(east), Number(north)),
+      ...position,
     });
     return undefined;
   });

@@ -32,9 +32,10 @@ export function readOpenNames(zip, onPlace, skipped) {
   function readRow([id, name, type, localType, east, north, otherName, district, ...areas]) {
     const kind = KINDS.get(type.toLowerCase()) ?? KINDS.get(localType.toLowerCase());
     if (!kind) return undefined;
-    if (!id || !name || !(east > 0 && north > 0)) return 'it has no id, name or position';
+    const position = gridToLatLon(east, north);
+    if (!id || !name || !position) return 'it has no id, name or position in Britain';
     const locality = areas.find((area) => area && area !== name) ?? '';
-    const place = { id, kind, locality, alsoKnownBy: district, ...gridToLatLon(+east, +north) };
+    const place = { id, kind, locality, alsoKnownBy: district, ...position };
     onPlace({ ...place, name });
     if (otherName) onPlace({ ...place, name: otherName });
     return undefined;

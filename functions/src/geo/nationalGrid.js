@@ -1,4 +1,5 @@
 import proj4 from 'proj4';
+import { inBritain } from './coverage.js';
 
 // EPSG:27700, with the seven-parameter shift from OSGB36 to WGS84, good to about 2 m.
 const fromGrid = proj4(
@@ -7,7 +8,10 @@ const fromGrid = proj4(
   'WGS84',
 );
 
+/** Takes numbers or their text. Gives nothing unless they are a place in Great Britain. */
 export function gridToLatLon(easting, northing) {
-  const [lon, lat] = fromGrid.forward([easting, northing]);
-  return { lat, lon };
+  const metres = [Number(easting), Number(northing)];
+  if (!metres.every((value) => value > 0 && Number.isFinite(value))) return undefined;
+  const [lon, lat] = fromGrid.forward(metres);
+  return inBritain({ lat, lon }) ? { lat, lon } : undefined;
 }

@@ -3,7 +3,7 @@ import { toIso } from '../time/london.js';
 
 const iso = (instant) => (instant ? toIso(instant) : undefined);
 
-export const departureAnswer = (row) => ({
+const departureAnswer = (row) => ({
   tripId: row.tripId,
   timetabledTripId: row.timetabledTripId,
   stopId: row.stopId,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { inBritain } from '../geo/coverage.js';
 import { outsideCoverage } from '../middleware/refusals.js';
 
-export const MAX_STOP_IDS = 50;
+const MAX_STOP_IDS = 50;
 
 /** A number in a query string. A blank is a mistake, never zero. */
 export function numberParam(least, most) {

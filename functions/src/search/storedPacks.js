@@ -19,6 +19,7 @@ export async function readPack(store, { version, packs }, name) {
 export async function replacePart({ store, clock }, part, values) {
   const previous = await readPointer(store, part);
   const size = values.index.prominences.length;
+  if (size === 0) throw new Error(`No ${part} came`);
   if (size < (previous?.size ?? 0) * LEAST_SHARE_OF_LAST_SIZE) {
     throw new Error(`Only ${size} ${part} came, after ${previous.size} last time`);
   }

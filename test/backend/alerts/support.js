@@ -106,7 +106,7 @@ export const BUSES = [
 ];
 
 /** Stops by the initial of their name, from rows of `[name, kilometres east, kilometres north]`. */
-export const stationsNamed = (idOf, rows) =>
+const stationsNamed = (idOf, rows) =>
   Object.fromEntries(
     rows.map(([name, ...offset]) => [name[0], { id: idOf(name[0]), name, ...pointAt(...offset) }]),
   );

@@ -27,7 +27,7 @@ export const HALF_PAST = { uid: 'P10030', calls: 'A 10:30, B 10:40, C 10:50, D 1
 
 const callsOf = (train) => train.calls.split(', ').map((call) => call.split(' '));
 
-export function railGtfs(trains) {
+function railGtfs(trains) {
   const tripId = ({ uid }) => `${uid}_20270101_20271231`;
   const everyDay = 'monday,tuesday,wednesday,thursday,friday,saturday,sunday';
   return zipTables({

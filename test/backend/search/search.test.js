@@ -116,7 +116,8 @@ test('search', async (t) => {
 
 test('a gazetteer that fails or shrinks leaves the last one in service', async (t) => {
   const world = await startSearch(t);
-  for (const broken of [503, '<html>Sign in</html>', LOCALITIES.split('E2')[0]]) {
+  const thousandsPoints = LOCALITIES.replace(/(\d{3})(\d{3})/g, '$1.$2');
+  for (const broken of [503, '<html>Sign in</html>', thousandsPoints, LOCALITIES.split('E2')[0]]) {
     world.source.localities = () => broken;
     await assert.rejects(world.jobs.importPlaces(), /Search keeps its last towns/);
   }
