@@ -1,3 +1,4 @@
+import { leavingTime } from '../boards/rows.js';
 import { parseTripId } from '../timetable/ids.js';
 import { feedState } from './coverage.js';
 import { isInForce } from './periods.js';
@@ -11,7 +12,7 @@ import { createStationMessages } from './stationMessages.js';
 
 /** A row is judged at the time that it leaves: a closure from 20:00 marks the 20:10, not the 19:50. */
 function markRow(row, hits, { stop, now }) {
-  const leaves = Math.max(now, row.expectedTime ?? row.scheduledTime ?? now);
+  const leaves = Math.max(now, leavingTime(row) ?? now);
   const isTimetabled = stop.routeIds.includes(row.routeId);
   for (const { alert, reach } of hits) {
     if (!isInForce(alert, leaves) || !affects(reach, row, isTimetabled)) continue;

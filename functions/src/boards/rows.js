@@ -1,4 +1,4 @@
-const leavingTime = (row) => row.expectedTime ?? row.scheduledTime;
+export const leavingTime = (row) => row.expectedTime ?? row.scheduledTime;
 
 export const byLeavingTime = (a, b) => leavingTime(a) - leavingTime(b);
 
@@ -25,12 +25,13 @@ export function firstOfEachRoute(rows, count) {
   return [...byRoute.values()].sort(byLeavingTime).slice(0, count);
 }
 
-const lineOrder = new Intl.Collator('en-GB', { numeric: true });
+/** Puts line 9 before line 10. */
+export const compareLineNames = new Intl.Collator('en-GB', { numeric: true }).compare;
 
 export function linesOf(rows) {
   const lines = new Map();
   for (const { routeShortName: name, mode, colour } of rows) {
     if (!lines.has(name)) lines.set(name, { name, mode, colour });
   }
-  return [...lines.values()].sort((a, b) => lineOrder.compare(a.name, b.name));
+  return [...lines.values()].sort((a, b) => compareLineNames(a.name, b.name));
 }

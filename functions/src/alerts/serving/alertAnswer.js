@@ -1,4 +1,5 @@
 import { ascending, group, min } from 'd3-array';
+import { compareLineNames } from '../../boards/rows.js';
 import { toIso } from '../../time/london.js';
 import { endOf, isListed, periodAt } from '../periods.js';
 import { badgesOf, idsOf } from '../placing/reach.js';
@@ -8,7 +9,6 @@ import { unique } from '../unique.js';
 const MAX_LISTED = 50;
 const MAX_PERIODS = 60;
 
-const byName = new Intl.Collator('en-GB', { numeric: true }).compare;
 const isoPeriod = ({ from, to }) => ({ from: toIso(from), to: to && toIso(to) });
 
 /** A title may not say where it is: "The lift is out of order". */
@@ -36,7 +36,7 @@ function describe(alert, period) {
     routeIds: routeIds.slice(0, MAX_LISTED),
     stopIds: idsOf(alert.drawnStops()).slice(0, MAX_LISTED),
     stopNames: stopNamesOf(alert),
-    lines: badgesOf(reaches).sort((a, b) => byName(a.name, b.name)),
+    lines: badgesOf(reaches).sort((a, b) => compareLineNames(a.name, b.name)),
     activeFrom: periods[0].from,
     activeTo: periods[0].to,
     periods,

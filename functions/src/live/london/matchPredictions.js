@@ -1,4 +1,5 @@
 import { group } from 'd3-array';
+import { leavingTime } from '../../boards/rows.js';
 import { MINUTE } from '../../time/london.js';
 import { tidyPlate } from '../bus/published/plates.js';
 import { isFresh } from '../onDemand/forecasts.js';
@@ -70,8 +71,6 @@ function candidatesOf(predictions, calls) {
   );
 }
 
-const dueAt = (call) => call.expectedTime ?? call.scheduledTime;
-
 /** Gives the cost of taking a prediction for each call. */
 function costsOf(prediction, candidates, now) {
   const time = prediction.booked ?? prediction.expected;
@@ -79,21 +78,21 @@ function costsOf(prediction, candidates, now) {
   const latest = time + (prediction.mode === 'bus' ? MOST_EARLY_BUS : MOST_EARLY_TRAIN);
   // Time alone cannot show that a vehicle is later than the gap between its trips.
   const isBefore = (call) =>
-    dueAt(call) < time &&
+    leavingTime(call) < time &&
     call.status !== 'cancelled' &&
     !plateOf(call.vehicleId) &&
     hasSameEnd(prediction, call);
-  const earliest = Math.max(time - MOST_LATE, ...candidates.filter(isBefore).map(dueAt));
+  const earliest = Math.max(time - MOST_LATE, ...candidates.filter(isBefore).map(leavingTime));
 
   return (call) => {
-    const late = time - dueAt(call);
+    const late = time - leavingTime(call);
     // The national feed has told us which bus works this trip.
     const plate = plateOf(call.vehicleId);
     if (plate && prediction.vehicleId) {
       const isSame = plate === prediction.vehicleId && Math.abs(late) <= MOST_LATE;
       return isSame ? doubt + Math.abs(late) - MOST_LATE : Infinity;
     }
-    if (call.status === 'cancelled' || dueAt(call) < earliest || dueAt(call) > latest)
+    if (call.status === 'cancelled' || leavingTime(call) < earliest || leavingTime(call) > latest)
       return Infinity;
     const detour = hasSameEnd(prediction, call) ? 0 : OTHER_DESTINATION_COST;
     return doubt + detour + Math.max(late, -late * EARLY_WEIGHT);
